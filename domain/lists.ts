@@ -1,0 +1,57 @@
+import * as z from 'zod';
+import { requiredText, timeSchema } from './input';
+import { portSchema } from './ports/port';
+import { subjectSchema } from './subjects';
+import { vesselSchema } from './vessels/vessel';
+
+export const LIST_COLOURS = {
+  Orange: '#E65100',
+  Purple: '#6A1B9A',
+  Teal: '#00695C',
+  Pink: '#D81B60',
+  Indigo: '#283593',
+  Olive: '#827717',
+  Brown: '#5D4037',
+  Black: '#212121',
+};
+
+const listTypeSchema = z.enum(['vessel', 'port']);
+export type ListType = z.infer<typeof listTypeSchema>;
+
+const editable = {
+  name: requiredText(60, 'Enter a name for the list'),
+  colour: z.string().regex(/^#[0-9a-f]{6}$/i, 'Give the colour as #RRGGBB'),
+};
+
+export const listSchema = z.object({
+  ...editable,
+  id: z.string(),
+  teamId: z.string(),
+  type: listTypeSchema,
+  itemCount: z.number(),
+  itemIds: z.array(z.string()).optional().describe('Left out with ?items=false'),
+  createdBy: z.string(),
+  showOnMap: z.boolean(),
+  updatedAt: timeSchema,
+});
+export type List = z.infer<typeof listSchema>;
+
+export const listItemIdsSchema = z.object({ itemIds: z.array(subjectSchema.shape.subjectId) });
+
+export const newListSchema = z.object({
+  ...editable,
+  type: listTypeSchema,
+  showOnMap: z.boolean().default(false),
+  itemIds: listItemIdsSchema.shape.itemIds.default([]),
+});
+export type NewList = z.output<typeof newListSchema>;
+
+export const listChangeSchema = z.object({ ...editable, showOnMap: z.boolean() }).partial();
+export type ListChange = z.output<typeof listChangeSchema>;
+
+export const listItemSchema = z.object({
+  id: z.string(),
+  vessel: vesselSchema.optional(),
+  port: portSchema.optional(),
+});
+export type ListItem = z.infer<typeof listItemSchema>;

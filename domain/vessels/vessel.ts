@@ -1,0 +1,61 @@
+import * as z from 'zod';
+import { timeSchema } from '../input';
+import { HOUR } from '../time';
+import { vesselStateSchema } from '../voyage/state';
+
+export const STALE_AFTER_MS = 48 * HOUR;
+
+const maybeNumber = z.number().nullable();
+const maybeText = z.string().nullable();
+
+export const positionSchema = z.object({
+  mmsi: maybeNumber,
+  ts: timeSchema,
+  lat: z.number(),
+  lon: z.number(),
+  sogKn: maybeNumber,
+  cogDeg: maybeNumber,
+  headingDeg: maybeNumber,
+  navStatus: maybeNumber,
+  reportedDest: maybeText,
+  reportedEta: timeSchema.nullable(),
+  draughtM: maybeNumber,
+  stale: z.boolean().describe('No position within 48 hours'),
+});
+export type Position = z.infer<typeof positionSchema>;
+
+export const vesselSchema = z.object({
+  id: z.string(),
+  imo: maybeNumber,
+  mmsi: maybeNumber,
+  name: maybeText,
+  callSign: maybeText,
+  flag: maybeText,
+  segment: maybeText,
+  subSegment: maybeText,
+  subSegmentEstimated: z.boolean(),
+  loaM: maybeNumber,
+  beamM: maybeNumber,
+  draftM: maybeNumber.describe('Maximum draught'),
+  draftBasis: z.enum(['register', 'observed', 'typical']).nullable(),
+  yearBuilt: maybeNumber,
+  dwt: maybeNumber,
+  gt: maybeNumber,
+  position: positionSchema.nullable(),
+});
+export type Vessel = z.infer<typeof vesselSchema>;
+
+export const vesselDetailSchema = vesselSchema.extend({
+  formerNames: z.array(z.string()),
+  state: vesselStateSchema,
+});
+export type VesselDetail = z.infer<typeof vesselDetailSchema>;
+
+export const formatMmsi = (mmsi: number): string => String(mmsi).padStart(9, '0');
+
+/** A ship may be heard long before she sends her name. */
+export function vesselTitle({ name, imo, mmsi }: Pick<Vessel, 'name' | 'imo' | 'mmsi'>): string {
+  if (name !== null) return name;
+  if (imo !== null) return `IMO ${imo}`;
+  return mmsi === null ? 'Unnamed vessel' : `MMSI ${formatMmsi(mmsi)}`;
+}

@@ -1,0 +1,6 @@
+/** Where photos and documents are kept. */
+export interface MediaStore {
+  folder: string;
+}
+
+export const createDiskMedia = (folder: string): MediaStore => ({ folder });

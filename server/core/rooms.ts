@@ -1,0 +1,69 @@
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type { Server as HttpServer } from 'node:http';
+import { Server } from 'socket.io';
+import type { SocketEvent } from '../../domain/events';
+import type { Pool } from './database';
+import type { Gate, Identity } from './http/access';
+import type { Log } from './log';
+
+/** Socket events for signed-in clients, whichever process they are connected to. */
+export interface Rooms {
+  attach(http: HttpServer): void;
+  toTeam(teamId: string, event: SocketEvent, payload: object): void;
+  toUser(userId: string, event: SocketEvent, payload: object): void;
+  toEveryone(event: SocketEvent, payload: object): void;
+  /** Brings this process's sockets of a user, or of everyone, in line with the database. */
+  review(userId?: string): Promise<void>;
+  clientCount(): number;
+  close(): Promise<void>;
+}
+
+const teamRoom = (teamId: string) => `team:${teamId}`;
+const userRoom = (userId: string) => `user:${userId}`;
+const roomsOf = ({ userId, roles }: Identity) => [
+  userRoom(userId),
+  ...Object.keys(roles).map(teamRoom),
+];
+
+export function openRooms(pool: Pool, gate: Gate, log: Log): Rooms {
+  const io = new Server({
+    serveClient: false,
+    maxHttpBufferSize: 10_000,
+    destroyUpgrade: false,
+    adapter: createAdapter(pool, { errorHandler: err => log.warn({ err }, 'socket relay failed') }),
+  });
+  const identify = (token: unknown) => (typeof token === 'string' ? gate(token) : undefined);
+
+  io.use(async (socket, next) => {
+    try {
+      const identity = await identify(socket.handshake.auth.token);
+      if (identity) await socket.join(roomsOf(identity));
+      next(identity ? undefined : new Error('signed_out'));
+    } catch (err) {
+      log.warn({ err }, 'socket handshake failed');
+      next(new Error('unavailable'));
+    }
+  });
+
+  return {
+    attach: http => io.attach(http),
+    toTeam: (teamId, event, payload) => io.to(teamRoom(teamId)).emit(event, { teamId, ...payload }),
+    toUser: (userId, event, payload) => io.to(userRoom(userId)).emit(event, payload),
+    toEveryone: (event, payload) => io.emit(event, payload),
+    async review(userId) {
+      for (const socket of [...io.sockets.sockets.values()]) {
+        if (userId && !socket.rooms.has(userRoom(userId))) continue;
+        const identity = await identify(socket.handshake.auth.token);
+        if (!identity) {
+          socket.disconnect();
+          continue;
+        }
+        const allowed = [socket.id, ...roomsOf(identity)];
+        for (const room of [...socket.rooms]) if (!allowed.includes(room)) await socket.leave(room);
+        await socket.join(allowed);
+      }
+    },
+    clientCount: () => io.sockets.sockets.size,
+    close: () => io.close(),
+  };
+}

@@ -1,0 +1,4 @@
+import type { Importer } from '../../core/imports';
+
+// SCAFFOLD
+export const portImporter: Importer = { run: async () => [] };

@@ -1,0 +1,7 @@
+import type { Feature } from '../../core/services';
+import type { Services } from '../services';
+
+export function routingFeature(_services: Services): Feature {
+  // SCAFFOLD
+  return { routes: [] };
+}

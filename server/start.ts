@@ -1,0 +1,94 @@
+import type { RequestHandler } from 'express';
+import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { Registry } from 'prom-client';
+import { HOUR, SECOND } from '../domain/time';
+import { OperatorError } from './core/errors';
+import { createAuthoriser } from './core/http/access';
+import { mountApi } from './core/http/api';
+import { createApp } from './core/http/app';
+import type { Route } from './core/http/route';
+import { runJobs } from './core/jobs';
+import { migrate } from './core/migrate';
+import { openRooms } from './core/rooms';
+import type { Core } from './core/services';
+import type { Settings } from './core/settings';
+import { openSignals } from './core/signals';
+import { createFeatures } from './features';
+import { openLayers } from './maritime/layers/layerIndex';
+import { openPorts } from './maritime/ports/directory';
+import { openRouter, type SeaRouter } from './maritime/routing/router';
+import type { Services } from './maritime/services';
+import { openFleet } from './maritime/tracking/fleet';
+import { ACCESS_CHANGED, createGate } from './team/accounts/sessions';
+
+export interface Parts extends Pick<Core, 'settings' | 'log' | 'db' | 'mailer' | 'media' | 'now'> {
+  /** Answers everything under /app. */
+  webApp: RequestHandler;
+  http?: Server;
+  router?: SeaRouter;
+}
+
+export interface RunningServer {
+  address: string;
+  services: Services;
+  routes: Route[];
+  /** Finishes the work in hand, then closes the pool. */
+  stop(): Promise<void>;
+}
+
+async function listen(http: Server, { HOST, PORT }: Settings): Promise<string> {
+  // Room for a large document on a slow link, and for a proxy's idle connections.
+  http.requestTimeout = HOUR;
+  http.keepAliveTimeout = 65 * SECOND;
+  await once(http.listen(PORT, HOST), 'listening').catch((error: Error) => {
+    throw new OperatorError(`Cannot listen (${error.message}). Check HOST and PORT.`);
+  });
+  const { port } = http.address() as AddressInfo;
+  return `http://${HOST.includes(':') ? `[${HOST}]` : HOST}:${port}`;
+}
+
+export async function start(parts: Parts): Promise<RunningServer> {
+  const { webApp, http = createServer(), router, ...given } = parts;
+  const { settings, db, log, now } = given;
+  await migrate(db, log);
+
+  const gate = createGate(db, now);
+  const signals = await openSignals(db, log);
+  const rooms = openRooms(db, gate, log);
+  signals.on(ACCESS_CHANGED, rooms.review);
+  const core: Core = { ...given, rooms, signals, metrics: new Registry() };
+  const services: Services = {
+    ...core,
+    router: router ?? (await openRouter(settings.CACHE_DIR, log)),
+    ports: await openPorts(core),
+    layers: await openLayers(core),
+    fleet: await openFleet(core),
+  };
+
+  const features = await createFeatures(services);
+  const routes = features.flatMap(feature => feature.routes);
+  const api = mountApi(core, routes, createAuthoriser(gate, settings.OPERATOR_TOKEN));
+  http.on('request', createApp(core, api, webApp));
+  rooms.attach(http);
+  for (const feature of features) await feature.start?.();
+  const address = await listen(http, settings);
+  const stopJobs = await runJobs(
+    db,
+    log,
+    features.flatMap(feature => feature.jobs ?? []),
+  );
+
+  async function stop() {
+    const cutOff = setTimeout(() => http.closeAllConnections(), 5 * SECOND);
+    const closeIdle = setInterval(() => http.closeIdleConnections(), 50);
+    await Promise.all([rooms.close(), stopJobs()]);
+    clearTimeout(cutOff);
+    clearInterval(closeIdle);
+    for (const feature of features.toReversed()) await feature.stop?.();
+    signals.close();
+    await db.end();
+  }
+  return { address, services, routes, stop };
+}

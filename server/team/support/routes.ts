@@ -1,0 +1,7 @@
+import type { Feature } from '../../core/services';
+import type { Services } from '../../maritime/services';
+
+export function supportFeature(_services: Services): Feature {
+  // SCAFFOLD
+  return { routes: [] };
+}

@@ -1,0 +1,4 @@
+import type { DeviceFiles } from '../src/services/deviceFiles';
+
+// SCAFFOLD
+export const files: DeviceFiles = {};

@@ -1,0 +1,6 @@
+import type { NamedSubject } from '../../../domain/subjects';
+
+// SCAFFOLD
+export function AddToListSheet(_props: { subject: NamedSubject; onClose(): void }) {
+  return null;
+}

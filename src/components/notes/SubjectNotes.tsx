@@ -1,0 +1,6 @@
+import type { NamedSubject } from '../../../domain/subjects';
+
+// SCAFFOLD
+export function SubjectNotes(_props: { subject: NamedSubject }) {
+  return null;
+}

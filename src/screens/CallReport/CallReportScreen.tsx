@@ -1,0 +1,6 @@
+import { Screen } from '../../components/Screen';
+
+// SCAFFOLD
+export function CallReportScreen() {
+  return <Screen title="CallReport">{null}</Screen>;
+}

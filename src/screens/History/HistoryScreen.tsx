@@ -1,0 +1,6 @@
+import { Screen } from '../../components/Screen';
+
+// SCAFFOLD
+export function HistoryScreen() {
+  return <Screen title="History">{null}</Screen>;
+}

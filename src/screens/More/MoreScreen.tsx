@@ -1,0 +1,6 @@
+import { Screen } from '../../components/Screen';
+
+// SCAFFOLD
+export function MoreScreen() {
+  return <Screen title="More">{null}</Screen>;
+}

@@ -1,0 +1,6 @@
+import { Screen } from '../../components/Screen';
+
+// SCAFFOLD
+export function NoteEditorScreen() {
+  return <Screen title="NoteEditor">{null}</Screen>;
+}

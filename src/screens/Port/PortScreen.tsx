@@ -1,0 +1,6 @@
+import { Screen } from '../../components/Screen';
+
+// SCAFFOLD
+export function PortScreen() {
+  return <Screen title="Port">{null}</Screen>;
+}

@@ -1,0 +1,6 @@
+import { Screen } from '../../components/Screen';
+
+// SCAFFOLD
+export function ReachScreen() {
+  return <Screen title="Reach">{null}</Screen>;
+}

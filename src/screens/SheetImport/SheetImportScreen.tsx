@@ -1,0 +1,6 @@
+import { Screen } from '../../components/Screen';
+
+// SCAFFOLD
+export function SheetImportScreen() {
+  return <Screen title="SheetImport">{null}</Screen>;
+}

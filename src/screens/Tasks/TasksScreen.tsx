@@ -1,0 +1,6 @@
+import { Screen } from '../../components/Screen';
+
+// SCAFFOLD
+export function TasksScreen() {
+  return <Screen title="Tasks">{null}</Screen>;
+}

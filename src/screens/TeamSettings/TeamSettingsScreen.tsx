@@ -1,0 +1,6 @@
+import { Screen } from '../../components/Screen';
+
+// SCAFFOLD
+export function TeamSettingsScreen() {
+  return <Screen title="TeamSettings">{null}</Screen>;
+}

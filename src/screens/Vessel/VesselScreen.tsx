@@ -1,0 +1,6 @@
+import { Screen } from '../../components/Screen';
+
+// SCAFFOLD
+export function VesselScreen() {
+  return <Screen title="Vessel">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import './noEval';
+import { mountApp } from './mount';
+import { webPlatform } from './platform';
+
+mountApp(webPlatform);

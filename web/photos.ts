@@ -1,0 +1,4 @@
+import type { DevicePhotos } from '../src/services/devicePhotos';
+
+// SCAFFOLD
+export const photos: DevicePhotos = {};

@@ -1,0 +1,4 @@
+import { phonePlatform } from '../../native/platform';
+import { registerApp } from '../../native/register';
+
+registerApp(phonePlatform);

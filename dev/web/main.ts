@@ -1,0 +1,4 @@
+import { mountApp } from '../../web/mount';
+import { webPlatform } from '../../web/platform';
+
+mountApp(webPlatform);

@@ -57,6 +57,7 @@ async function main() {
     DATABASE_URL: databaseUrl(database),
     MEDIA_DIR: mediaDir,
     SMTP_URL: mail.url,
+    AIS_SOURCE: { simulated: 'Simulated', replay: 'Replay', feed: environment.AIS_SOURCE }[source],
     AIS_FEEDS: source === 'feed' ? environment.AIS_FEEDS : feed.url,
   });
 

@@ -45,6 +45,7 @@ const serverSchema = z
       .pipe(webAddress)
       .transform(url => new URL(url).origin),
     AIS_FEEDS: commaList.pipe(z.array(feedAddress)).default([]),
+    AIS_SOURCE: z.string().optional(),
     FEED_SILENCE_SECONDS: positiveInt.default(120),
     SIGN_UP: z.string().toLowerCase().pipe(commaList).optional(),
     OPERATOR_TOKEN: z.string().optional(),

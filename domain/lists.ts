@@ -10,8 +10,6 @@ export const LIST_COLOURS = {
   Teal: '#00695C',
   Pink: '#D81B60',
   Indigo: '#283593',
-  Olive: '#827717',
-  Brown: '#5D4037',
   Black: '#212121',
 };
 

@@ -1,8 +1,14 @@
 import type { Command } from './commands/command';
 import { importCommand } from './commands/import';
+import { supportCommand } from './commands/support';
+import { testMailCommand } from './commands/testMail';
 import { exitWith, OperatorError } from './core/errors';
 
-const COMMANDS = new Map<string, Command>([['import', importCommand]]);
+const COMMANDS = new Map<string, Command>([
+  ['import', importCommand],
+  ['support', supportCommand],
+  ['test-mail', testMailCommand],
+]);
 
 async function main([name, ...args]: string[]) {
   const command = COMMANDS.get(name);

@@ -3,7 +3,7 @@ import type { Server as HttpServer } from 'node:http';
 import { Server } from 'socket.io';
 import type { SocketEvent } from '../../domain/events';
 import type { Pool } from './database';
-import type { Gate, Identity } from './http/access';
+import type { Gate, Identity, Member } from './http/access';
 import type { Log } from './log';
 
 /** Socket events for signed-in clients, whichever process they are connected to. */
@@ -11,6 +11,12 @@ export interface Rooms {
   attach(http: HttpServer): void;
   toTeam(teamId: string, event: SocketEvent, payload: object): void;
   toUser(userId: string, event: SocketEvent, payload: object): void;
+  /** Reaches only this process's clients: for use in a signal's listener, which every process runs. */
+  toMemberHere(
+    member: Pick<Member, 'teamId' | 'userId'>,
+    event: SocketEvent,
+    payload: object,
+  ): void;
   toEveryone(event: SocketEvent, payload: object): void;
   /** Brings this process's sockets of a user, or of everyone, in line with the database. */
   review(userId?: string): Promise<void>;
@@ -33,6 +39,10 @@ export function openRooms(pool: Pool, gate: Gate, log: Log): Rooms {
     adapter: createAdapter(pool, { errorHandler: err => log.warn({ err }, 'socket relay failed') }),
   });
   const identify = (token: unknown) => (typeof token === 'string' ? gate(token) : undefined);
+  const socketsOf = (userId?: string) =>
+    [...io.sockets.sockets.values()].filter(
+      socket => !userId || socket.rooms.has(userRoom(userId)),
+    );
 
   io.use(async (socket, next) => {
     try {
@@ -49,10 +59,14 @@ export function openRooms(pool: Pool, gate: Gate, log: Log): Rooms {
     attach: http => io.attach(http),
     toTeam: (teamId, event, payload) => io.to(teamRoom(teamId)).emit(event, { teamId, ...payload }),
     toUser: (userId, event, payload) => io.to(userRoom(userId)).emit(event, payload),
+    toMemberHere({ teamId, userId }, event, payload) {
+      for (const socket of socketsOf(userId)) {
+        if (socket.rooms.has(teamRoom(teamId))) socket.emit(event, { teamId, ...payload });
+      }
+    },
     toEveryone: (event, payload) => io.emit(event, payload),
     async review(userId) {
-      for (const socket of [...io.sockets.sockets.values()]) {
-        if (userId && !socket.rooms.has(userRoom(userId))) continue;
+      for (const socket of socketsOf(userId)) {
         const identity = await identify(socket.handshake.auth.token);
         if (!identity) {
           socket.disconnect();

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space, usePalette } from '../../styles';
 import { Button } from './Button';
@@ -11,9 +12,10 @@ interface Props {
   /** One sentence that names the next step. */
   text: string;
   action?: { label: string; onPress(): void };
+  children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, text, action }: Props) {
+export function EmptyState({ icon, title, text, action, children }: Props) {
   return (
     <Card style={styles.card}>
       <Icon name={icon} size={40} colour={usePalette().control} />
@@ -24,6 +26,7 @@ export function EmptyState({ icon, title, text, action }: Props) {
         {text}
       </Txt>
       {action && <Button {...action} style={styles.action} />}
+      {children}
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import { teamNameSchema } from '../../../domain/teams';
 import { EmptyState, Row, Section, TextField } from '../../components/common';
 import { FormSheet } from '../../components/FormSheet';
 import { Screen } from '../../components/Screen';
+import { useForm } from '../../hooks/useForm';
 import { useWorkspace } from '../../hooks/useSession';
 import { useRenameTeamMutation } from '../../store/teamApi';
 import { Invitations } from './Invitations';

@@ -48,14 +48,18 @@ export type Vessel = z.infer<typeof vesselSchema>;
 export const vesselDetailSchema = vesselSchema.extend({
   formerNames: z.array(z.string()),
   state: vesselStateSchema,
+  source: maybeText.describe('Where positions come from, when the operator names it'),
 });
 export type VesselDetail = z.infer<typeof vesselDetailSchema>;
 
 export const formatMmsi = (mmsi: number): string => String(mmsi).padStart(9, '0');
 
-/** A ship may be heard long before she sends her name. */
-export function vesselTitle({ name, imo, mmsi }: Pick<Vessel, 'name' | 'imo' | 'mmsi'>): string {
-  if (name !== null) return name;
+/** "IMO 9632820", or her MMSI when she has none. */
+export function vesselNumber({ imo, mmsi }: Pick<Vessel, 'imo' | 'mmsi'>): string | null {
   if (imo !== null) return `IMO ${imo}`;
-  return mmsi === null ? 'Unnamed vessel' : `MMSI ${formatMmsi(mmsi)}`;
+  return mmsi === null ? null : `MMSI ${formatMmsi(mmsi)}`;
 }
+
+/** A ship may be heard long before she sends her name. */
+export const vesselTitle = (vessel: Pick<Vessel, 'name' | 'imo' | 'mmsi'>): string =>
+  vessel.name ?? vesselNumber(vessel) ?? 'Unnamed vessel';

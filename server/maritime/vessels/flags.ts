@@ -7,7 +7,7 @@ const MISSING_FROM_MIDS: Record<string, string | undefined> = { 471: 'AE' };
 
 export function flagOfMmsi(mmsi: number | null): string | null {
   const digits = mmsi === null ? undefined : countryDigitsOf(mmsi);
-  return (digits && (mids[digits]?.[0] ?? MISSING_FROM_MIDS[digits])) || null;
+  return (digits && (mids.default[digits]?.[0] ?? MISSING_FROM_MIDS[digits])) || null;
 }
 
 /** Registers, and spellings of shipping lists, that the ISO names do not cover. */

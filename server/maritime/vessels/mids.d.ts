@@ -1,5 +1,5 @@
 declare module '@michaeljfazio/mids' {
   /** By the three country digits of an MMSI. */
-  const mids: Record<string, [alpha2: string, ...others: string[]] | undefined>;
+  const mids: { default: Record<string, [alpha2: string, ...others: string[]] | undefined> };
   export default mids;
 }

@@ -1,0 +1,89 @@
+import { type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatLatLon } from '../../../domain/format';
+import { useCredentials, useReachable } from '../../hooks/useSession';
+import { clampZoom, type Padding, ZOOM_RANGE } from '../../map/camera';
+import type { MapCanvasProps } from '../../map/canvas';
+import { bundledCoastline } from '../../map/coastline';
+import { INKS } from '../../map/inks';
+import type { MapData, StyleChoices } from '../../map/style';
+import { authHeaders } from '../../services/http';
+import { usePlatform } from '../../services/platform';
+import { space } from '../../styles';
+import { Column } from '../common';
+import { Disc } from './Disc';
+import { MapFooter } from './MapFooter';
+import type { MapCamera } from './useMapCamera';
+import { useBaseMap, useMapStyle } from './useMapStyle';
+
+interface Props extends Pick<
+  MapCanvasProps,
+  'pressableLayers' | 'doubleTapZoom' | 'onPress' | 'onHover'
+> {
+  label: string;
+  camera: MapCamera;
+  data: MapData;
+  zones?: StyleChoices['zones'];
+  /** What covers the map's edges. The controls keep clear of it. */
+  padding?: Padding;
+  /** Floats over the map. */
+  children?: ReactNode;
+}
+
+/** What every map has: the base map, zoom discs, a scale and the credits. */
+export function MapView({ label, camera, data, zones, padding, children, ...handlers }: Props) {
+  const { MapCanvas } = usePlatform();
+  const credentials = useCredentials();
+  const reachable = useReachable();
+  const { water } = INKS[useBaseMap()];
+  const { attribution, ...styling } = useMapStyle(zones);
+  const coastline = useMemo(() => (reachable ? undefined : bundledCoastline()), [reachable]);
+  const { position } = camera;
+  const view = `centred on ${formatLatLon(position)} at zoom ${position.zoom.toFixed(2)}`;
+  const [drawnView, setDrawnView] = useState<string>();
+  const zoomBy = (step: number) =>
+    camera.moveTo({ ...position, zoom: clampZoom(position.zoom + step) });
+
+  return (
+    <View style={[styles.map, { backgroundColor: water }]} onLayout={camera.onLayout}>
+      <View
+        role="figure"
+        aria-label={`${label}, ${view}`}
+        aria-busy={drawnView !== view}
+        style={StyleSheet.absoluteFill}
+      >
+        <MapCanvas
+          {...handlers}
+          {...styling}
+          data={{ ...data, coastline }}
+          camera={camera.target}
+          authorisation={{
+            prefix: `${credentials.serverUrl}/`,
+            header: authHeaders(credentials).Authorization,
+          }}
+          onCameraChange={camera.onMoved}
+          onDrawn={() => setDrawnView(view)}
+        />
+      </View>
+      <View style={[StyleSheet.absoluteFill, styles.controls, padding]}>
+        <MapFooter camera={position} attribution={attribution} />
+        <Column gap="sm" style={styles.zoom}>
+          <Disc
+            label="Zoom in"
+            icon="plus"
+            disabled={position.zoom >= ZOOM_RANGE.maxZoom}
+            onPress={() => zoomBy(1)}
+          />
+          <Disc label="Zoom out" icon="minus" onPress={() => zoomBy(-1)} />
+        </Column>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1, overflow: 'hidden' },
+  controls: { pointerEvents: 'box-none' },
+  zoom: { position: 'absolute', right: space.md, bottom: space.lg + space.xs },
+});

@@ -1,0 +1,60 @@
+import type { FeatureCollection } from 'geojson';
+import { type ReactNode, useEffect, useMemo } from 'react';
+import type { LatLon } from '../../../domain/geo';
+import { cameraShowing, type Padding, type Size, worldCamera } from '../../map/camera';
+import { portData } from '../../map/portFeatures';
+import { boundsOf, collect, type Shape, unwrapped } from '../../map/shapes';
+import { SHAPE_LAYERS } from '../../map/style';
+import { usePortMarkersQuery } from '../../store/mapApi';
+import { MapView } from './MapView';
+import { useMapCamera } from './useMapCamera';
+
+interface Props {
+  label: string;
+  features: readonly Shape[];
+  /** Ship markers, over the shapes. */
+  vessels?: FeatureCollection;
+  /** The camera shows these, and moves again whenever their bounds change. */
+  fit?: readonly Shape[];
+  /** What covers the map's edges. */
+  padding?: Padding;
+  onPress?(at: LatLon, shapeId?: string): void;
+  children?: ReactNode;
+}
+
+function shapeData(features: readonly Shape[]) {
+  const shapes = features.map(shape => ({ ...shape, geometry: unwrapped(shape.geometry) }));
+  return {
+    overlay: collect(shapes),
+    overlayNames: collect(shapes.filter(shape => shape.properties.label)),
+  };
+}
+
+/** A map of routes, tracks or areas. It fills its parent. */
+export function OverlayMap({ features, vessels, fit, onPress, ...view }: Props) {
+  const bounds = useMemo(() => fit && boundsOf(fit), [fit]);
+  const fitTo = (size: Size) => bounds && cameraShowing(bounds, size, view.padding);
+  const camera = useMapCamera(size => fitTo(size) ?? worldCamera(size));
+  const { moveTo } = camera;
+  const { lat, lon, zoom } = fitTo(camera.size) ?? {};
+  useEffect(() => {
+    if (lat !== undefined && lon !== undefined && zoom !== undefined) moveTo({ lat, lon, zoom });
+  }, [lat, lon, zoom, moveTo]);
+
+  const { data: portMarkers } = usePortMarkersQuery(camera.viewport);
+  const ports = useMemo(() => portData(portMarkers), [portMarkers]);
+  const shapes = useMemo(() => shapeData(features), [features]);
+
+  return (
+    <MapView
+      {...view}
+      camera={camera}
+      data={{ ...ports, ...shapes, featured: vessels, selection: vessels }}
+      pressableLayers={SHAPE_LAYERS}
+      doubleTapZoom={!onPress}
+      onPress={(at, pressed) =>
+        onPress?.(at, pressed.find(shape => shape.properties?.id)?.properties?.id)
+      }
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import type { ExpressionSpecification, LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
+import { fonts } from '../../styles';
+import type { Inks } from '../inks';
+import { byZoom, textPaint } from './expressions';
+
+const markers = (
+  source: string,
+  inks: Inks,
+  size: ExpressionSpecification,
+): LayerSpecification => ({
+  id: source,
+  type: 'symbol',
+  source,
+  layout: {
+    'icon-image': ['get', 'shape'],
+    'icon-rotate': ['get', 'rotation'],
+    'icon-size': size,
+    'icon-padding': 0,
+    'icon-allow-overlap': true,
+    'icon-ignore-placement': true,
+    'symbol-z-order': 'source',
+  },
+  paint: {
+    'icon-color': ['get', 'colour'],
+    'icon-halo-color': inks.markerEdge,
+    'icon-halo-width': byZoom([1, 0.9], [10, 2]),
+  },
+});
+
+/** The fleet, and over it and larger, the ships that are listed, selected or replayed. */
+export const vesselLayers = (inks: Inks): LayerSpecification[] => [
+  markers('vessels', inks, byZoom([1, 0.5], [5, 0.7], [11, 1])),
+  {
+    id: 'vessel-names',
+    type: 'symbol',
+    source: 'vesselNames',
+    layout: {
+      'text-field': ['get', 'name'],
+      'text-font': [fonts.regular],
+      'text-size': 11,
+      'text-anchor': 'top',
+      'text-offset': [0, 1.3],
+      'text-max-width': 12,
+      'text-padding': 5,
+    },
+    paint: textPaint(inks),
+  },
+];
+
+export const featuredLayers = (inks: Inks): LayerSpecification[] => [
+  {
+    id: 'selection',
+    type: 'circle',
+    source: 'selection',
+    paint: {
+      'circle-radius': 16,
+      'circle-color': inks.selection,
+      'circle-opacity': 0.15,
+      'circle-stroke-color': inks.selection,
+      'circle-stroke-width': 2.5,
+    },
+  },
+  markers('featured', inks, byZoom([1, 0.95], [11, 1.2])),
+];

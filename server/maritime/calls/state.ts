@@ -1,4 +1,33 @@
-export type CallArea = 'berth' | 'anchorage';
+import type { LatLon } from '../../../domain/geo';
+import type { CallArea } from '../../../domain/ports/calls';
+
+export type { CallArea };
+
+export interface Moment {
+  at: number;
+  /** After a gap in reports, it happened between this time and `at`. */
+  notBefore: number | null;
+}
+
+export interface Arrival extends Moment {
+  firstSeen: boolean;
+}
+
+/** A row of `port_calls`. */
+export interface Call {
+  locode: string;
+  terminal: string | null;
+  area: CallArea;
+  visitAt: number;
+  arrival: Arrival;
+  departure: Moment | null;
+}
+
+/** Where a ship came to rest. */
+export interface Spot extends LatLon {
+  /** What her navigational status said there. */
+  reported: CallArea | null;
+}
 
 export interface CallState {
   /** The port of the visit in progress; a terminal counts as its parent port. */
@@ -12,17 +41,29 @@ export interface CallState {
   /** The port of the last visit that ended. */
   lastLocode: string | null;
   lastDepartedAt: number | null;
+
+  /** The latest call of the visit in progress. */
+  latest?: Call;
+  spot?: Spot;
+  /** When she moved off her spot, while it is not yet known whether she is leaving. */
+  movedOff?: Moment;
+  /** A slow report that was her first, or her first after a gap. */
+  sighting?: Arrival;
 }
 
-export interface CallFact {
+export interface CallFact extends Moment {
+  /** `callOpened` comes again, with the same `at`, if the call's `area` is corrected. */
   kind: 'visitBegan' | 'callOpened' | 'callClosed' | 'visitEnded';
   locode: string;
   /** The separately listed terminal, when she lies at one. */
   terminal: string | null;
   area: CallArea;
   visitAt: number;
-  at: number;
-  /** After a gap in reports, it happened between this time and `at`. */
-  notBefore: number | null;
   firstSeenInPort: boolean;
+}
+
+/** A row of `vessel_stops`. */
+export interface Stop extends LatLon {
+  at: number;
+  area: CallArea;
 }

@@ -1,0 +1,32 @@
+import type { Db } from '../../core/database';
+import type { CallChange } from './change';
+import { insertStops, type Keyed, storeCalls, storePastCalls } from './queries';
+import type { Call, Stop } from './state';
+
+/** Gathers the rows that call steps give, to be stored together. Storing is safe to repeat. */
+export class CallLog {
+  private readonly calls = new Map<string, Keyed<Call>>();
+  private readonly stops: Keyed<Stop>[] = [];
+
+  get size(): number {
+    return this.calls.size + this.stops.length;
+  }
+
+  add(vesselKey: number, { calls, stop }: CallChange): void {
+    for (const call of calls) {
+      this.calls.set(`${vesselKey} ${call.arrival.at}`, { ...call, vesselKey });
+    }
+    if (stop) this.stops.push({ ...stop, vesselKey });
+  }
+
+  async write(db: Db): Promise<void> {
+    if (this.calls.size > 0) await storeCalls(db, [...this.calls.values()]);
+    if (this.stops.length > 0) await insertStops(db, this.stops);
+  }
+
+  /** For imported history: a call that overlaps another of the vessel's is left out. */
+  async writePast(db: Db): Promise<void> {
+    if (this.calls.size > 0) await storePastCalls(db, [...this.calls.values()]);
+    if (this.stops.length > 0) await insertStops(db, this.stops);
+  }
+}

@@ -1,0 +1,173 @@
+import { distanceNm, METRES_PER_NM } from '../../../domain/geo';
+import { HOUR, MINUTE } from '../../../domain/time';
+import { AT_ANCHOR, MOORED } from '../../../domain/vessels/status';
+import { STALE_AFTER_MS } from '../../../domain/vessels/vessel';
+import type { Place, PortWaters } from '../ports/waters';
+import type { Fix } from '../tracking/liveVessel';
+import { CallChange } from './change';
+import type { Arrival, Call, CallArea, CallState, Moment, Spot } from './state';
+
+const SLOW_KN = 1;
+/** A ship may swing this far from her spot, or out of her area, and still lie there. */
+const SWING_NM = 500 / METRES_PER_NM;
+/** Where no outline says where a berth or anchorage ends, it ends this far from her spot. */
+const REACH_NM: Record<CallArea, number> = { berth: 1, anchorage: 2 };
+const SETTLED_AFTER_MS = 45 * MINUTE;
+const GAP_MS = HOUR;
+
+interface Leg {
+  from: Fix;
+  to: Fix;
+  waters: PortWaters;
+}
+
+/** The state during a visit. */
+type Visit = CallState & { latest: Call; spot: Spot };
+
+const isVisit = (state: CallState | null): state is Visit => !!state?.latest && !!state.spot;
+const isSlow = ({ sogKn }: Fix) => sogKn !== null && sogKn < SLOW_KN;
+const isUnderWay = ({ sogKn }: Fix) => sogKn !== null && sogKn >= SLOW_KN;
+const isAtRest = ({ from, to }: Leg) =>
+  isSlow(to) && isSlow(from) && distanceNm(from, to) <= REACH_NM.berth;
+
+function reportedArea({ navStatus }: Fix): CallArea | null {
+  if (navStatus === MOORED) return 'berth';
+  return navStatus === AT_ANCHOR ? 'anchorage' : null;
+}
+
+const spotOf = (fix: Fix): Spot => ({ lat: fix.lat, lon: fix.lon, reported: reportedArea(fix) });
+
+const momentOf = ({ from, to }: Leg): Moment => ({
+  at: to.at,
+  notBefore: to.at - from.at > GAP_MS ? from.at : null,
+});
+
+const arrivalOf = (state: CallState | null, { from }: Leg): Arrival =>
+  state?.sighting?.at === from.at
+    ? state.sighting
+    : { at: from.at, notBefore: null, firstSeen: false };
+
+/** Whether two reports in a row give a status that she had not yet given at this spot. */
+function hasNewStatus(spot: Spot, { from, to }: Leg): boolean {
+  const reported = reportedArea(to);
+  return reported !== null && reported !== spot.reported && reported === reportedArea(from);
+}
+
+/** The place that both reports of a ship at rest lie in. */
+function placeOf({ from, to, waters }: Leg): Place | undefined {
+  const place = waters.placeAt(to, reportedArea(to));
+  return place && waters.holds(place, from) ? place : undefined;
+}
+
+function atSea(state: CallState | null, leg: Leg): CallChange | undefined {
+  const { to, waters } = leg;
+  const spot = state?.spot;
+  const onSpot = spot !== undefined && distanceNm(spot, to) <= SWING_NM;
+  if (!isAtRest(leg)) {
+    return spot && !onSpot ? new CallChange(state).note({ spot: undefined }) : undefined;
+  }
+  const place = placeOf(leg);
+  if (!place && onSpot && !hasNewStatus(spot, leg)) return undefined;
+  const change = new CallChange(state);
+  // Her spot was in no area when she stopped. If it is now, the area came to her.
+  if (place && spot && waters.placeAt(spot, spot.reported)) {
+    change.open(place, { ...arrivalOf(state, leg), firstSeen: true }).withoutFacts();
+  } else if (place) {
+    change.open(place, arrivalOf(state, leg));
+  }
+  return change.restAt(spotOf(to), to.at);
+}
+
+/** Tells a real shift between berth and anchorage from a first guess that was wrong. */
+function isNewCall({ latest, spot }: Visit, leg: Leg, place: Place, moved: boolean): boolean {
+  if (place.locode !== latest.locode || place.outlined) return true;
+  const settled = leg.from.at - latest.arrival.at >= SETTLED_AFTER_MS;
+  const confirmed = spot.reported === latest.area;
+  return [moved, settled, confirmed].filter(Boolean).length >= 2;
+}
+
+/** She is at rest within her call's reach, at another spot or with another status. */
+function resettle(visit: Visit, leg: Leg, moved: boolean): CallChange {
+  const { latest, spot, movedOff } = visit;
+  const change = new CallChange(visit);
+  const place = placeOf(leg);
+  const rest = spotOf(leg.to);
+  // Swinging over a boundary, or towards the shore, changes nothing.
+  const hasCause = place?.outlined ? moved : movedOff !== undefined || hasNewStatus(spot, leg);
+  if (!place || !hasCause || place.area === latest.area) {
+    return change.restAt({ ...rest, reported: rest.reported ?? spot.reported }, leg.to.at);
+  }
+  const arrival = arrivalOf(visit, leg);
+  if (isNewCall(visit, leg, place, moved)) {
+    change.close(latest, movedOff ?? arrival).open(place, arrival);
+  } else {
+    change.correct(latest, place);
+  }
+  return change.restAt(rest, leg.to.at);
+}
+
+function lying(visit: Visit, leg: Leg): CallChange | undefined {
+  const { latest, spot, movedOff } = visit;
+  const { to, waters } = leg;
+  const offNm = distanceNm(spot, to);
+  const moved = offNm > SWING_NM;
+  if (!moved && !movedOff && !isUnderWay(to) && !hasNewStatus(spot, leg)) return undefined;
+
+  const outlined = waters.isOutlined(latest, spot, SWING_NM);
+  const margin = isUnderWay(to) ? 0 : SWING_NM;
+  const gone = outlined
+    ? !waters.isOutlined(latest, to, margin)
+    : offNm > REACH_NM[latest.area] || (moved && !waters.holds(latest, to, margin));
+  if (gone) return new CallChange(visit).close(latest, movedOff ?? momentOf(leg));
+  if (isAtRest(leg)) return resettle(visit, leg, moved);
+  if (outlined || !moved || movedOff) return undefined;
+  return new CallChange(visit).note({ movedOff: momentOf(leg) });
+}
+
+function hasLeftPort({ latest, spot }: Visit, { from, to, waters }: Leg): boolean {
+  if (to.at - from.at > STALE_AFTER_MS) return true;
+  const inbound = latest.area === 'anchorage' && waters.isInward(latest.locode, spot, to);
+  return !inbound && !waters.surrounds(latest.locode, to);
+}
+
+function shifting(visit: Visit, leg: Leg, begun?: CallChange): CallChange | undefined {
+  const change = () => begun ?? new CallChange(visit);
+  const place = !begun && isAtRest(leg) && placeOf(leg);
+  if (place) return change().open(place, arrivalOf(visit, leg)).restAt(spotOf(leg.to), leg.to.at);
+  return hasLeftPort(visit, leg) ? change().endVisit(momentOf(leg)) : begun;
+}
+
+/**
+ * | State    | Report                                   | Next     | Facts                  |
+ * | -------- | ---------------------------------------- | -------- | ---------------------- |
+ * | at sea   | the second slow one in an area           | lying    | visitBegan, callOpened |
+ * | lying    | clear of her berth or anchorage          | shifting | callClosed             |
+ * | lying    | the second slow one in the other kind    | lying    | callClosed, callOpened |
+ * | shifting | the second slow one in an area           | lying    | callOpened             |
+ * | shifting | clear of the port, and not on her way in | at sea   | visitEnded             |
+ */
+function advance(state: CallState | null, leg: Leg): CallChange | undefined {
+  if (!isVisit(state)) return atSea(state, leg);
+  if (state.area === null) return shifting(state, leg);
+  const change = lying(state, leg);
+  const closed = change?.state.area === null;
+  return closed && isVisit(change.state) ? shifting(change.state, leg, change) : change;
+}
+
+/** What a vessel's next position does to her port calls; undefined when nothing changes. Pure. */
+export function stepCall(
+  state: CallState | null,
+  from: Fix | null,
+  to: Fix,
+  waters: PortWaters,
+): CallChange | undefined {
+  if (!state?.spot && !isSlow(to)) return undefined;
+  const change = from ? advance(state, { from, to, waters }) : undefined;
+  if (!isSlow(to) || (from && to.at - from.at <= GAP_MS)) return change;
+
+  const after = change?.state ?? state;
+  const mayArrive = !after?.area || after.movedOff !== undefined;
+  if (!mayArrive || !waters.isInPort(to)) return change;
+  const sighting = { at: to.at, notBefore: from?.at ?? null, firstSeen: from === null };
+  return (change ?? new CallChange(state)).note({ sighting });
+}

@@ -8,6 +8,7 @@ import { OperatorError } from './core/errors';
 import { createAuthoriser } from './core/http/access';
 import { mountApi } from './core/http/api';
 import { createApp } from './core/http/app';
+import { openApiRoute } from './core/http/openApi';
 import type { Route } from './core/http/route';
 import { runJobs } from './core/jobs';
 import { migrate } from './core/migrate';
@@ -69,6 +70,7 @@ export async function start(parts: Parts): Promise<RunningServer> {
 
   const features = await createFeatures(services);
   const routes = features.flatMap(feature => feature.routes);
+  routes.push(openApiRoute([...routes], settings.PUBLIC_URL));
   const api = mountApi(core, routes, createAuthoriser(gate, settings.OPERATOR_TOKEN));
   http.on('request', createApp(core, api, webApp));
   rooms.attach(http);

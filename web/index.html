@@ -10,6 +10,7 @@
     <meta name="description" content="Vessel tracking and port intelligence for shipping teams" />
     <title>Roadstead</title>
     <link rel="icon" href="/icon.svg" />
+    <link rel="apple-touch-icon" href="/icon.png" />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

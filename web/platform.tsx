@@ -19,6 +19,8 @@ export const webPlatform: Platform = {
   kind: 'web',
   serverUrl: location.origin,
   restart: () => location.reload(),
+  // Browsers offer service workers only over HTTPS or on loopback, and may refuse one.
+  keepAppOffline: () => void navigator.serviceWorker?.register('/app/sw.js').catch(() => {}),
   MapCanvas,
   DateInput,
   Slider,

@@ -5,12 +5,13 @@ import {
   type DocumentTitleOptions,
   NavigationContainer,
 } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { AlertDelivery } from '../components/alerts/AlertDelivery';
 import { BannerHost } from '../components/BannerHost';
 import { FieldWork } from '../components/notes/FieldWork';
 import { type Workspace, WorkspaceContext } from '../hooks/useSession';
+import { usePlatform } from '../services/platform';
 import { type Palette, usePalette, useWide } from '../styles';
 import { linking } from './linking';
 import { TabBar } from './TabBar';
@@ -35,6 +36,8 @@ export default function TeamSpace({ user, team }: Pick<Workspace, 'user' | 'team
   const theme = useMemo(() => navigationTheme(palette), [palette]);
   const workspace = useMemo(() => ({ user, team, isAdmin: team.role === 'admin' }), [user, team]);
   const tabBarPosition = useWide() ? 'left' : 'bottom';
+  const { keepAppOffline } = usePlatform();
+  useEffect(() => keepAppOffline?.(), [keepAppOffline]);
 
   return (
     <GestureHandlerRootView>

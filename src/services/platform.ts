@@ -32,6 +32,8 @@ export interface Platform {
   serverUrl?: string;
   /** Loads the app anew, where the platform can. */
   restart?(): void;
+  /** Saves the app's own files for use with no connection, where they are not installed. */
+  keepAppOffline?(): void;
   MapCanvas: ComponentType<MapCanvasProps>;
   DateInput: ComponentType<DateInputProps>;
   Slider: ComponentType<SliderProps>;

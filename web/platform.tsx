@@ -21,6 +21,7 @@ export const webPlatform: Platform = {
   restart: () => location.reload(),
   // Browsers offer service workers only over HTTPS or on loopback, and may refuse one.
   keepAppOffline: () => void navigator.serviceWorker?.register('/app/sw.js').catch(() => {}),
+  alone: navigator.locks && ((name, work) => navigator.locks.request(name, work)),
   MapCanvas,
   DateInput,
   Slider,

@@ -33,6 +33,14 @@ function split(text: string): string[] {
   return parts;
 }
 
+/** Takes entries off the index until it is within its limits, and answers them. */
+function evictOldest(index: Index): Index {
+  let total = index.reduce((sum, [, , chars]) => sum + chars, 0);
+  let count = 0;
+  while (total > TOTAL_CHARS || index.length - count > MAX_ENTRIES) total -= index[count++][2];
+  return index.splice(0, count);
+}
+
 export const readCached = <Value>(key: string) =>
   inTurn(async (): Promise<Value | undefined> => {
     const entry = (await readIndex()).find(([known]) => known === key);
@@ -42,25 +50,28 @@ export const readCached = <Value>(key: string) =>
     return JSON.parse(keys.map(partKey => parts[partKey]).join(''));
   });
 
-export const writeCached = (key: string, value: unknown) =>
+export const writeManyCached = (values: Record<string, unknown>) =>
   inTurn(async () => {
-    const text = JSON.stringify(value);
-    if (text.length > TOTAL_CHARS / 2) return;
-    const parts = split(text);
-    const entry: Index[number] = [key, parts.length, text.length];
     const before = await readIndex();
-    const dropped = before.filter(([known]) => known === key);
-    const kept = [...before.filter(([known]) => known !== key), entry];
-    let total = kept.reduce((sum, [, , chars]) => sum + chars, 0);
-    while (total > TOTAL_CHARS || kept.length > MAX_ENTRIES) {
-      total -= kept[0][2];
-      dropped.push(...kept.splice(0, 1));
+    const dropped = before.filter(([key]) => key in values);
+    const kept = before.filter(([key]) => !(key in values));
+    const written: Record<string, string> = {};
+    for (const [key, value] of Object.entries(values)) {
+      const text = JSON.stringify(value);
+      if (text.length > TOTAL_CHARS / 2) continue;
+      const parts = split(text);
+      const entry: Index[number] = [key, parts.length, text.length];
+      partKeys(entry).forEach((partKey, part) => (written[partKey] = parts[part]));
+      kept.push(entry);
     }
-    const written = Object.fromEntries(
-      partKeys(entry).map((partKey, part) => [partKey, parts[part]]),
-    );
+    const evicted = evictOldest(kept).flatMap(partKeys);
+    const replaced = dropped.flatMap(partKeys).filter(partKey => !(partKey in written));
     await store.setMany({ ...written, [INDEX_KEY]: JSON.stringify(kept) });
-    await store.removeMany(dropped.flatMap(partKeys).filter(partKey => !(partKey in written)));
+    await store.removeMany([...replaced, ...evicted]);
   });
+
+export const writeCached = (key: string, value: unknown) => writeManyCached({ [key]: value });
+
+export const cachedKeys = () => inTurn(async () => (await readIndex()).map(([key]) => key));
 
 export const clearCache = () => inTurn(() => store.clear());

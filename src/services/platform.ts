@@ -34,6 +34,8 @@ export interface Platform {
   restart?(): void;
   /** Saves the app's own files for use with no connection, where they are not installed. */
   keepAppOffline?(): void;
+  /** Runs work in one browser tab at a time. */
+  alone?(name: string, work: () => Promise<void>): Promise<void>;
   MapCanvas: ComponentType<MapCanvasProps>;
   DateInput: ComponentType<DateInputProps>;
   Slider: ComponentType<SliderProps>;

@@ -12,6 +12,10 @@ interface Options {
   keepOffline?: boolean;
 }
 
+/** Where an answer is kept on the device. */
+export const cacheKey = ({ user, teamId }: SessionState, { url, params }: HttpRequest): string =>
+  [user?.id, teamId, url, JSON.stringify(params)].join(' ');
+
 const baseQuery: BaseQueryFn<HttpRequest | string, unknown, Failure, Options> = async (
   wanted,
   { getState, dispatch, signal },
@@ -21,9 +25,7 @@ const baseQuery: BaseQueryFn<HttpRequest | string, unknown, Failure, Options> = 
   const { session, connection } = state();
   const sameSession = () => state().session.token === session.token;
   const request = typeof wanted === 'string' ? { url: wanted } : wanted;
-  const key = [session.user?.id, session.teamId, request.url, JSON.stringify(request.params)].join(
-    ' ',
-  );
+  const key = cacheKey(session, request);
   const readKept = () => (options?.keepOffline ? readCached(key) : undefined);
 
   const kept = connection.reachable ? undefined : await readKept();

@@ -63,17 +63,18 @@ export function coverOf({ bbox, zoom }: Viewport): Cover {
   return cover;
 }
 
+export function boundsOfCover({ level, column, row, columns, rows }: Cover): Bounds {
+  const side = 2 ** level;
+  return [
+    lonOfX(column / side),
+    latOfY((row + rows) / side),
+    lonOfX((column + columns) / side),
+    latOfY(row / side),
+  ];
+}
+
 /** The viewport grown to whole squares, so that a small pan asks for the same answer. */
 export function snapViewport(viewport: Viewport): Viewport {
-  const { level, column, row, columns, rows } = coverOf(viewport);
-  const side = 2 ** level;
-  return {
-    bbox: [
-      lonOfX(column / side),
-      latOfY((row + rows) / side),
-      lonOfX((column + columns) / side),
-      latOfY(row / side),
-    ],
-    zoom: level - 1,
-  };
+  const cover = coverOf(viewport);
+  return { bbox: boundsOfCover(cover), zoom: cover.level - 1 };
 }

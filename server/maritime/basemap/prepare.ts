@@ -1,6 +1,36 @@
+import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { deserialize, serialize } from 'node:v8';
 import type { Log } from '../../core/log';
 
-/** Builds whatever the base map keeps in the cache folder, if it is missing or outdated. */
-export async function prepareBasemap(_cacheDir: string, _log: Pick<Log, 'info'>): Promise<void> {
-  // SCAFFOLD
+/** Raise it whenever the tiles' content changes. */
+const EDITION = 1;
+
+export const TILE_SETS = ['land', 'places', 'satellite'] as const;
+export type Basemap = Record<(typeof TILE_SETS)[number], Buffer[]>;
+
+const fileIn = (cacheDir: string) => join(cacheDir, `basemap-${EDITION}.bin`);
+
+/** Cuts every tile once, so that a server only has to read them. */
+export async function prepareBasemap(cacheDir: string, log: Pick<Log, 'info'>): Promise<void> {
+  if (existsSync(fileIn(cacheDir))) return;
+  log.info('Drawing the base map, which is done once');
+  const { cutLandTiles, cutPlaceTiles } = await import('./vectorTiles');
+  const { cutSatelliteTiles } = await import('./satellite');
+  const basemap: Basemap = {
+    land: cutLandTiles(),
+    places: cutPlaceTiles(),
+    satellite: await cutSatelliteTiles(),
+  };
+  const unfinished = join(cacheDir, randomUUID());
+  await mkdir(cacheDir, { recursive: true });
+  await writeFile(unfinished, serialize(basemap));
+  await rename(unfinished, fileIn(cacheDir));
+}
+
+export async function openBasemap(cacheDir: string, log: Pick<Log, 'info'>): Promise<Basemap> {
+  await prepareBasemap(cacheDir, log);
+  return deserialize(await readFile(fileIn(cacheDir)));
 }

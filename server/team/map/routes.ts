@@ -1,7 +1,55 @@
+import { portMarkersSchema } from '../../../domain/map/portMarkers';
+import { coverOf, viewportSchema } from '../../../domain/map/viewport';
+import { route } from '../../core/http/route';
 import type { Feature } from '../../core/services';
+import { sendGzipped } from '../../maritime/basemap/gzipped';
+import { createFleetMarkers } from '../../maritime/markers/fleetMarkers';
+import { createPortMarkers } from '../../maritime/markers/portMarkers';
 import type { Services } from '../../maritime/services';
+import { createListMarkers } from './listMarkers';
 
-export function mapFeature(_services: Services): Feature {
-  // SCAFFOLD
-  return { routes: [] };
+const JSON_TYPE = 'application/json';
+
+export function mapFeature(services: Services): Feature {
+  const fleetMarkers = createFleetMarkers(services);
+  const listMarkers = createListMarkers(services);
+  const portMarkers = createPortMarkers(services.ports);
+
+  const routes = [
+    route(
+      'GET /map/vessels',
+      {
+        summary: 'The vessels in a viewport, thinned where they crowd',
+        access: 'user',
+        query: viewportSchema,
+        gives: JSON_TYPE,
+      },
+      async ({ query, response }) =>
+        sendGzipped(response, JSON_TYPE, await fleetMarkers(coverOf(query))),
+    ),
+
+    route(
+      'GET /map/lists',
+      {
+        summary: "The team's lists that are map layers, with their items in a viewport",
+        access: 'member',
+        query: viewportSchema,
+        gives: JSON_TYPE,
+      },
+      async ({ caller, query, response }) =>
+        sendGzipped(response, JSON_TYPE, await listMarkers(caller.teamId, coverOf(query))),
+    ),
+
+    route(
+      'GET /map/ports',
+      {
+        summary: 'The ports in a viewport and, close in, their areas',
+        access: 'user',
+        query: viewportSchema,
+        answer: portMarkersSchema,
+      },
+      ({ query }) => portMarkers(coverOf(query)),
+    ),
+  ];
+  return { routes };
 }

@@ -50,11 +50,7 @@ export function landLayers(inks: Inks, satellite: boolean): LayerSpecification[]
       id: 'lakes',
       type: 'fill',
       ...fromTiles('lakes'),
-      paint: {
-        'fill-color': inks.water,
-        'fill-outline-color': inks.coast,
-        'fill-opacity': opacity,
-      },
+      paint: { 'fill-color': inks.water, 'fill-opacity': opacity },
     },
     {
       id: 'borders',

@@ -10,6 +10,8 @@ export interface Fix extends LatLon {
   cogDeg: number | null;
   headingDeg: number | null;
   navStatus: number | null;
+  /** From a long-range report, which is good to about 200 m. */
+  coarse?: boolean;
 }
 
 /** A hull, as every process holds it in memory. */

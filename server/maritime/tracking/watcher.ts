@@ -15,7 +15,7 @@ export interface Batch {
 
 /** Rows that a watcher adds to the batch's one transaction. */
 export interface PendingWrite {
-  /** Is called again if the commit fails or its outcome is unknown, so it must be repeatable. */
+  /** If the commit fails, `resume` is called and the batch's reports come through again. */
   write(tx: Transaction): Promise<void>;
   afterCommit?(): void;
 }
@@ -25,13 +25,18 @@ export interface PendingWrite {
  * synchronous and on the hot path.
  */
 export interface Watcher {
-  /** Called each time this process takes over tracking: reload what is stored, drop what is not. */
+  /** After a takeover, an import or a failed batch: reload what is stored, drop what is not. */
   resume?(): Promise<void>;
   /** A new latest position, already in `vessel.fix`. Never a duplicate, late or held report. */
   onMove?(vessel: LiveVessel, from: Fix | null, to: Fix, batch: Batch): void;
   /** Her destination text, reported ETA or draught changed. */
   onVoyageData?(vessel: LiveVessel, at: number, batch: Batch): void;
   onFact?(vessel: LiveVessel, fact: Fact, batch: Batch): void;
+  /**
+   * A record known by its MMSI alone has turned out to be `hull`, and has left the fleet. A hull
+   * with no `fix` has taken over its `call`; otherwise an `onMove` to its position may follow.
+   */
+  onMerge?(record: LiveVessel, hull: LiveVessel, batch: Batch): void;
   /** About once a second, with or without reports. */
   onTick?(now: number, batch: Batch): void;
   /** Hands over what was gathered since the last call. */

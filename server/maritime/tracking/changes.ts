@@ -1,0 +1,47 @@
+import type { Fix } from './liveVessel';
+import type { Roster } from './roster';
+import type { TrackedVessel } from './trackedVessel';
+
+/** What has been done to the fleet in memory and is yet to be stored. */
+export class FleetChanges {
+  readonly saved = new Set<TrackedVessel>();
+  /** With the position that each had before. */
+  readonly moved = new Map<TrackedVessel, Fix | null>();
+
+  constructor(
+    readonly roster: Roster,
+    private readonly nextKey: () => number,
+  ) {}
+
+  get isEmpty(): boolean {
+    return this.saved.size === 0 && this.moved.size === 0;
+  }
+
+  create(imo: number | null, mmsi: number | null): TrackedVessel {
+    const vessel = this.roster.add(this.nextKey());
+    this.renumber(vessel, imo, mmsi);
+    return vessel;
+  }
+
+  renumber(vessel: TrackedVessel, imo: number | null, mmsi: number | null): void {
+    this.roster.setNumbers(vessel, imo, mmsi);
+    this.describe(vessel, true);
+  }
+
+  /** After a change to what she broadcasts. */
+  describe(vessel: TrackedVessel, identityChanged: boolean): void {
+    this.roster.refresh(vessel, identityChanged);
+    this.saved.add(vessel);
+  }
+
+  place(vessel: TrackedVessel, fix: Fix): void {
+    if (!this.moved.has(vessel)) this.moved.set(vessel, vessel.fix);
+    vessel.fix = fix;
+  }
+
+  merge(vessel: TrackedVessel, hull: TrackedVessel): void {
+    vessel.mergedInto = hull.key;
+    this.roster.merge(vessel.key, hull.key);
+    this.saved.add(vessel).add(hull);
+  }
+}

@@ -1,0 +1,161 @@
+import type { Db, Transaction } from '../../core/database';
+import { readRecords, RECORD_BYTES, RecordWriter } from '../history/records';
+import { FleetChanges } from './changes';
+import {
+  deleteMovesBefore,
+  type Head,
+  insertMoves,
+  lockFleet,
+  nextRevision,
+  reserveKeys,
+  selectHead,
+  selectMovesAfter,
+  selectVessels,
+  selectVesselsAfter,
+  upsertVessels,
+  type VesselRow,
+} from './queries';
+import { Roster } from './roster';
+import { NOTHING_BROADCAST, setBroadcast, type TrackedVessel } from './trackedVessel';
+
+/** The signal that the stored fleet has changed, or that reports wait in the inbox. */
+export const FLEET_CHANGED = 'fleet';
+
+const VESSELS_PER_PAGE = 10_000;
+const MOVES_PER_PAGE = 200;
+const SPARE_KEYS = 1000;
+/** What reading a row of moves costs, counted in records. */
+const ROW_COST = 50;
+const LEAST_COST_TO_COMPACT = 100_000;
+
+/** Keeps a roster and the database in step, in both directions. Calls must not overlap. */
+export class FleetStore {
+  readonly roster = new Roster();
+  revision = 0;
+  heardAt: number | null = null;
+  isTracking = false;
+  private movesCost = 0;
+  private freeKeys: number[] = [];
+  /** Vessels whose changes may or may not have been stored. */
+  private readonly doubtful = new Set<number>();
+
+  /** Takes in whatever has been stored since the last call. */
+  async follow(db: Db): Promise<Head> {
+    const head = await selectHead(db);
+    if (this.doubtful.size > 0) await this.reloadDoubtful(db);
+    if (head.revision > this.revision) {
+      await this.followVessels(db);
+      await this.followMoves(db);
+    }
+    this.revision = head.revision;
+    this.heardAt = head.heardAt === null ? null : Date.parse(head.heardAt);
+    return head;
+  }
+
+  /** Waits for other writers and catches up. The roster is then current until `tx` ends. */
+  async lock(tx: Transaction): Promise<Head> {
+    await lockFleet(tx);
+    return this.follow(tx);
+  }
+
+  async beginChanges(tx: Transaction, mostNewVessels: number): Promise<FleetChanges> {
+    const lacking = mostNewVessels - this.freeKeys.length;
+    if (lacking > 0) {
+      this.freeKeys = (await reserveKeys(tx, lacking + SPARE_KEYS)).reverse().concat(this.freeKeys);
+    }
+    return new FleetChanges(this.roster, () => {
+      const key = this.freeKeys.pop();
+      if (key === undefined) throw new Error('More vessels were created than keys reserved');
+      return key;
+    });
+  }
+
+  async write(tx: Transaction, changes: FleetChanges): Promise<void> {
+    const revision = await nextRevision(tx);
+    if (changes.saved.size > 0) await upsertVessels(tx, revision, [...changes.saved]);
+    if (changes.moved.size > 0) await this.writeMoves(tx, revision, changes);
+    this.revision = revision;
+  }
+
+  /** After a transaction that began at `revision` failed. The next `follow` restores the truth. */
+  undo(changes: FleetChanges, revision: number): void {
+    this.revision = revision;
+    for (const vessel of changes.saved) this.doubtful.add(vessel.key);
+    for (const [vessel, fix] of changes.moved) {
+      vessel.fix = fix;
+      vessel.held = vessel.kept = vessel.simultaneous = null;
+    }
+  }
+
+  private async writeMoves(tx: Transaction, revision: number, { moved }: FleetChanges) {
+    const fleet = this.roster.all();
+    this.movesCost += moved.size + ROW_COST;
+    const compact = this.movesCost > 3 * fleet.length + LEAST_COST_TO_COMPACT;
+    const records = new RecordWriter();
+    for (const { key, fix } of compact ? fleet : moved.keys()) if (fix) records.add(key, fix, null);
+    await insertMoves(tx, revision, records.bytes());
+    if (!compact) return;
+    await deleteMovesBefore(tx, revision);
+    this.movesCost = fleet.length;
+  }
+
+  private async followVessels(db: Db): Promise<void> {
+    let after = { revision: this.revision + 1, key: 0 };
+    for (let isFull = true; isFull;) {
+      const page = await selectVesselsAfter(db, after.revision, after.key, VESSELS_PER_PAGE);
+      for (const stored of page) this.apply((after = stored));
+      isFull = page.length === VESSELS_PER_PAGE;
+    }
+  }
+
+  private async followMoves(db: Db): Promise<void> {
+    let after = this.revision;
+    for (let isFull = true; isFull;) {
+      const page = await selectMovesAfter(db, after, MOVES_PER_PAGE);
+      for (const { revision, records } of page) {
+        after = revision;
+        this.movesCost += records.length / RECORD_BYTES + ROW_COST;
+        readRecords(records, (key, fix) => {
+          const vessel = this.roster.byOwnKey(key);
+          if (!vessel) return;
+          vessel.fix = fix;
+          vessel.held = vessel.kept = vessel.simultaneous = null;
+        });
+      }
+      isFull = page.length === MOVES_PER_PAGE;
+    }
+  }
+
+  private async reloadDoubtful(db: Db): Promise<void> {
+    for (const stored of await selectVessels(db, [...this.doubtful])) {
+      this.doubtful.delete(stored.key);
+      this.apply(stored);
+    }
+    for (const key of this.doubtful) {
+      const neverStored = this.roster.byOwnKey(key);
+      if (neverStored) this.roster.remove(neverStored);
+    }
+    this.doubtful.clear();
+  }
+
+  private apply(stored: VesselRow): void {
+    const { roster } = this;
+    if (stored.mergedInto !== null) return roster.merge(stored.key, stored.mergedInto);
+    const vessel = roster.byOwnKey(stored.key) ?? roster.add(stored.key);
+    const identityChanged = !hasSameIdentity(vessel, stored);
+    roster.setNumbers(vessel, stored.imo, stored.mmsi);
+    setBroadcast(vessel, stored.broadcast ?? NOTHING_BROADCAST);
+    vessel.borrowedImo = stored.borrowedImo;
+    vessel.handover = stored.handover;
+    vessel.register = stored.register;
+    vessel.call = stored.call;
+    vessel.voyage = stored.voyage;
+    roster.refresh(vessel, identityChanged);
+  }
+}
+
+const hasSameIdentity = (vessel: TrackedVessel, { imo, mmsi, broadcast }: VesselRow) =>
+  vessel.imo === imo &&
+  vessel.mmsi === mmsi &&
+  vessel.name === (broadcast?.name ?? null) &&
+  vessel.formerNames.length === (broadcast?.formerNames.length ?? 0);

@@ -14,6 +14,7 @@ export async function openFeedServer() {
   return {
     url: `tcp://127.0.0.1:${(server.address() as AddressInfo).port}`,
     server,
+    hasListener: () => sockets.size > 0,
     /** Waits for a listener, and for it to take the data. */
     async send(sentences: string[] | Buffer): Promise<void> {
       if (sockets.size === 0) await once(server, 'connection');

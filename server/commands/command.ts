@@ -1,3 +1,4 @@
+import { resolve } from 'node:path';
 import { openPool, type Pool } from '../core/database';
 import { createLog, type Log } from '../core/log';
 import { migrate } from '../core/migrate';
@@ -7,6 +8,10 @@ export interface Command {
   usage: string;
   run(args: string[]): Promise<void>;
 }
+
+/** npm runs scripts in the project's root, and names the caller's folder in INIT_CWD. */
+export const fromCallersFolder = (path: string): string =>
+  resolve(process.env.INIT_CWD ?? '', path);
 
 /** Runs a command's work on the migrated database. */
 export async function withDatabase(

@@ -1,5 +1,4 @@
 import { statSync } from 'node:fs';
-import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { formatNumber } from '../../domain/text';
 import { SECOND } from '../../domain/time';
@@ -11,7 +10,7 @@ import { layerImporters } from '../maritime/layers/importer';
 import { portAreaImporter } from '../maritime/ports/areaImporter';
 import { portImporter } from '../maritime/ports/importer';
 import { registerImporter } from '../maritime/vessels/importer';
-import { type Command, withDatabase } from './command';
+import { type Command, fromCallersFolder, withDatabase } from './command';
 
 const IMPORTERS = new Map<string, Importer>([
   ['ais', aisImporter],
@@ -38,8 +37,7 @@ function readArguments(kind: string, importer: Importer, args: string[]) {
 }
 
 function findFile(name: string): string {
-  // npm runs scripts in the project's root, and names the caller's folder in INIT_CWD.
-  const path = resolve(process.env.INIT_CWD ?? '', name);
+  const path = fromCallersFolder(name);
   if (!statSync(path, { throwIfNoEntry: false })?.isFile()) {
     throw new OperatorError(`There is no file at ${name}. Nothing was changed.`);
   }

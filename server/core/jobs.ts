@@ -8,7 +8,7 @@ export interface Job {
   name: string;
   /** A cron pattern in UTC. A run missed while every server was down is made up. */
   schedule?: string;
-  run(payload: unknown): Promise<void>;
+  run(payload: unknown, helpers: { abortSignal: AbortSignal }): Promise<void>;
 }
 
 export const jobLogger = (log: Log) =>
@@ -33,6 +33,7 @@ export async function runJobs(pgPool: Pool, log: Log, jobs: Job[]): Promise<() =
     pgPool,
     concurrency: 2,
     noHandleSignals: true,
+    gracefulShutdownAbortTimeout: 500,
     logger: jobLogger(log),
     taskList: Object.fromEntries(jobs.map(job => [job.name, job.run])),
     parsedCronItems: parseCronItems(scheduled),

@@ -12,6 +12,9 @@ export const getTeam = (db: Db, teamId: string) =>
     [teamId],
   );
 
+export const listTeams = (db: Db) =>
+  rows<Pick<Team, 'id' | 'name'>>(db, 'SELECT id, name FROM teams ORDER BY name');
+
 export async function createTeam(db: Db, name: string, adminId: string): Promise<Team> {
   const { id } = await row<{ id: string }>(
     db,

@@ -22,7 +22,9 @@ import { openPorts } from './maritime/ports/directory';
 import { openRouter, type SeaRouter } from './maritime/routing/router';
 import type { Services } from './maritime/services';
 import { openFleet } from './maritime/tracking/fleet';
+import { VesselIndex } from './maritime/vessels/vesselIndex';
 import { ACCESS_CHANGED, createGate } from './team/accounts/sessions';
+import { filterByFields } from './team/fields/filter';
 
 export interface Parts extends Pick<Core, 'settings' | 'log' | 'db' | 'mailer' | 'media' | 'now'> {
   /** Answers everything under /app. */
@@ -60,12 +62,15 @@ export async function start(parts: Parts): Promise<RunningServer> {
   const rooms = openRooms(db, gate, log);
   signals.on(ACCESS_CHANGED, rooms.review);
   const core: Core = { ...given, rooms, signals, metrics: new Registry() };
+  const fleet = await openFleet(core);
   const services: Services = {
     ...core,
     router: router ?? (await openRouter(settings.CACHE_DIR, log)),
     ports: await openPorts(core),
     layers: await openLayers(core),
-    fleet: await openFleet(core),
+    fleet,
+    vesselIndex: new VesselIndex(fleet),
+    teamFilter: filterByFields(db),
   };
 
   const features = await createFeatures(services);

@@ -21,7 +21,12 @@ export const unlessBlank = <Schema extends z.ZodType>(schema: Schema) =>
 
 const length = unlessBlank(decimalBetween(0, 1e6, 'Enter a length, such as 180'));
 const year = unlessBlank(decimalBetween(0, 9999, 'Enter a year, such as 2015'));
-const tonnes = unlessBlank(decimalBetween(0, 1e9, 'Enter tonnes, such as 50000'));
+const tonnes = unlessBlank(
+  z.preprocess(
+    value => String(value).replace(/(?<=^\d{1,3})[., ](?=\d{3}$)/, ''),
+    decimalBetween(0, 1e9, 'Enter tonnes, such as 50000'),
+  ),
+);
 
 export const splitChoices = (text = ''): string[] =>
   text

@@ -47,6 +47,9 @@ export type Segment = keyof typeof SUB_SEGMENTS;
 export type SubSegment<Of extends Segment = Segment> = (typeof SUB_SEGMENTS)[Of][number];
 export const SEGMENTS = Object.keys(SUB_SEGMENTS) as Segment[];
 
+export const subSegmentsOf = (segments: readonly string[]): string[] =>
+  SEGMENTS.flatMap(segment => (segments.includes(segment) ? SUB_SEGMENTS[segment] : []));
+
 const MERCHANT_COLOURS = new Map<string, string>([
   ['Tanker', '#C62828'],
   ['Gas carrier', '#9C27B0'],

@@ -2,6 +2,7 @@ import type { Position } from './vessel';
 
 export const AT_ANCHOR = 1;
 export const MOORED = 5;
+export const POSITION_STALE = 'Position stale';
 
 const NAV_STATUSES: Record<number, string | undefined> = {
   0: 'Under way',
@@ -23,5 +24,5 @@ export const navStatusLabel = (code: number | null): string =>
 
 export function statusLabel(position: Position | null): string {
   if (position === null) return 'No position';
-  return position.stale ? 'Position stale' : navStatusLabel(position.navStatus);
+  return position.stale ? POSITION_STALE : navStatusLabel(position.navStatus);
 }

@@ -46,11 +46,16 @@ export const vesselSchema = z.object({
 export type Vessel = z.infer<typeof vesselSchema>;
 
 export const vesselDetailSchema = vesselSchema.extend({
+  broadcastName: maybeText.describe("The name that she sends, when it is not the register's"),
   formerNames: z.array(z.string()),
   state: vesselStateSchema,
   source: maybeText.describe('Where positions come from, when the operator names it'),
 });
 export type VesselDetail = z.infer<typeof vesselDetailSchema>;
+
+export const vesselParamsSchema = z.object({
+  imo: z.string().max(64).describe("An IMO, an MMSI or the vessel's id"),
+});
 
 export const formatMmsi = (mmsi: number): string => String(mmsi).padStart(9, '0');
 

@@ -1,0 +1,91 @@
+import { foldName } from '../../../domain/text';
+import { RANGES } from '../../../domain/vessels/filters';
+import type { Fleet } from '../tracking/fleet';
+import type { LiveVessel } from '../tracking/liveVessel';
+import { closeUp, signatureOf } from './names';
+
+const ALPHABET = ' 0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZ';
+const KEY_LETTERS = 10;
+
+/** The first ten letters of a text as a number that sorts as they do; NaN for no text. */
+export function textKey(text: string | null): number {
+  if (text === null) return NaN;
+  const folded = foldName(text);
+  let key = 0;
+  for (let at = 0; at < KEY_LETTERS; at++) {
+    const digit = ALPHABET.indexOf(folded[at] ?? ' ');
+    key = key * (ALPHABET.length + 1) + (digit < 0 ? ALPHABET.length : digit);
+  }
+  return key;
+}
+
+const TEXT_COLUMNS = ['name', 'flag', 'segment', 'subSegment'] as const;
+type Column = (typeof TEXT_COLUMNS)[number] | (typeof RANGES)[number]['property'] | 'imo';
+
+/**
+ * The fleet's particulars in columns, in which each vessel has one slot. Reading a column of
+ * numbers is many times faster than visiting the vessels.
+ */
+export class VesselIndex {
+  /** Those of the vessels that are still in the fleet. A slot is never used again. */
+  readonly slotsInUse: number[] = [];
+  readonly vessels: LiveVessel[] = [];
+  /** NaN is unknown, and text is held as its `textKey`. */
+  readonly columns: Record<Column, number[]> = {
+    imo: [],
+    name: [],
+    flag: [],
+    segment: [],
+    subSegment: [],
+    loaM: [],
+    beamM: [],
+    draftM: [],
+    yearBuilt: [],
+    dwt: [],
+  };
+  readonly typeIsRegistered: boolean[] = [];
+  /** Folded: the name that is shown, and then any others that she has or had. */
+  readonly names: string[][] = [];
+  /** The `signatureOf` each slot's names, one after another. */
+  readonly signatures: number[] = [];
+  private readonly slots = new Map<string, number>();
+
+  constructor(fleet: Pick<Fleet, 'all' | 'onParticulars' | 'onRemoved'>) {
+    for (const vessel of fleet.all()) this.enter(vessel);
+    fleet.onParticulars(vessel => this.enter(vessel));
+    fleet.onRemoved(vessel => this.remove(vessel));
+  }
+
+  slotOf(vesselId: string): number | undefined {
+    return this.slots.get(vesselId);
+  }
+
+  private enter(vessel: LiveVessel) {
+    const { id, particulars } = vessel;
+    const slot = this.slots.get(id) ?? this.vessels.length;
+    if (slot === this.vessels.length) this.slotsInUse.push(slot);
+    this.slots.set(id, slot);
+    this.vessels[slot] = vessel;
+
+    this.columns.imo[slot] = vessel.imo ?? NaN;
+    for (const { property } of RANGES) this.columns[property][slot] = particulars[property] ?? NaN;
+    for (const column of TEXT_COLUMNS) this.columns[column][slot] = textKey(particulars[column]);
+    this.typeIsRegistered[slot] = vessel.register?.segment !== undefined;
+
+    const known = new Set([particulars.name, vessel.name, ...vessel.formerNames]);
+    this.enterNames(slot, [...known].filter(name => name !== null).map(foldName));
+  }
+
+  private remove({ id }: LiveVessel) {
+    const slot = this.slots.get(id);
+    if (slot === undefined) return;
+    this.slots.delete(id);
+    this.slotsInUse.splice(this.slotsInUse.lastIndexOf(slot), 1);
+    this.enterNames(slot, []);
+  }
+
+  private enterNames(slot: number, names: string[]) {
+    this.names[slot] = names;
+    signatureOf(names.map(closeUp)).forEach((bits, at) => (this.signatures[slot * 3 + at] = bits));
+  }
+}

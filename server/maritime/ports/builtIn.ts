@@ -6,12 +6,14 @@ import { MINOR_RANK, type Port, tradeSchema } from '../../../domain/ports/port';
 
 const SEA_PORTS = 'node_modules/sea-ports/lib/ports.json';
 const LOCODE = /^[A-Z]{2}[A-Z2-9]{3}$/;
+const AFTER_THE_NAME = /,.*| \(.*/;
 
 /** A further centre of a port that sprawls far from its listed point. */
 export interface Centre extends LatLon {
   locode: string;
   name: string;
   radiusNm: number;
+  kind: 'anchorage' | 'mixed';
 }
 
 interface SeaPort {
@@ -53,7 +55,7 @@ function ownPorts(): Port[] {
       aliasNames: others.filter(alias => !LOCODE.test(alias)),
       parentLocode: parent || null,
       rank: Number(rank),
-      trades: tradeSchema.options.filter(trade => trades?.includes(trade[0])),
+      trades: tradeSchema.options.filter(trade => trades.includes(trade[0])),
     };
   });
 }
@@ -67,7 +69,10 @@ function packagedPorts(own: Port[]): Port[] {
   ]);
   return Object.entries(entries).flatMap(([locode, { name, coordinates }]) =>
     coordinates && !leftOut.has(locode)
-      ? minorPort(locode, name, { lat: coordinates[1], lon: coordinates[0] })
+      ? minorPort(locode, name.replace(AFTER_THE_NAME, ''), {
+          lat: coordinates[1],
+          lon: coordinates[0],
+        })
       : [],
   );
 }
@@ -78,12 +83,13 @@ let loaded: { ports: Port[]; centres: Centre[] } | undefined;
 export function builtIn() {
   if (loaded) return loaded;
   const own = ownPorts();
-  const centres = readTable('centres').map(({ locode, name, lat, lon, radius }) => ({
+  const centres = readTable('centres').map(({ locode, name, lat, lon, radius, kind }): Centre => ({
     locode,
     name,
     lat: Number(lat),
     lon: Number(lon),
     radiusNm: Number(radius),
+    kind: kind === 'anchorage' ? kind : 'mixed',
   }));
   return (loaded = { ports: [...own, ...packagedPorts(own)], centres });
 }

@@ -53,12 +53,14 @@ function withImported(ports: Port[], imported: ImportedPort[]): Port[] {
 }
 
 function areasOf(catalogue: PortCatalogue, stored: StoredArea[]): Area[] {
-  const approximate = { source: 'approximate', kind: 'mixed' } as const;
   const listedPoints = catalogue.ports.map(({ locode, lat, lon, parentLocode, rank }) => {
     const radiusNm = parentLocode ? TERMINAL_RADIUS_NM : RADIUS_NM[rank - 1];
-    return { locode, name: null, lat, lon, radiusNm };
+    return { locode, name: null, lat, lon, radiusNm, kind: 'mixed' as const };
   });
-  const circles = [...listedPoints, ...builtIn().centres].map(at => ({ ...at, ...approximate }));
+  const circles = [...listedPoints, ...builtIn().centres].map(circle => ({
+    ...circle,
+    source: 'approximate' as const,
+  }));
   return [...circles, ...stored].flatMap(({ locode, ...area }) => {
     const port = catalogue.find(locode);
     return port ? { ...area, port } : [];

@@ -17,7 +17,7 @@ const KIND_ORDER = { berth: 0, anchorage: 1, mixed: 2 };
 
 export interface Circle extends LatLon {
   source: 'approximate';
-  kind: 'mixed';
+  kind: PortArea['kind'];
   port: Port;
   name: string | null;
   radiusNm: number;

@@ -13,6 +13,7 @@ import type { Payload } from './payload';
 import {
   blankStaticReport,
   type PositionReport,
+  type RefusalCause,
   type Report,
   type ReportSink,
   type StaticReport,
@@ -121,13 +122,19 @@ const LAYOUTS: Record<number, { neededBits: number; parts: Decode[] } | undefine
 const NOT_FROM_SHIPS = [4, 9, 21];
 const HEADER_BITS = 38;
 
+/** Why messages of a type are of no use; undefined for the types that are read. */
+export function refusalOfType(type: number): RefusalCause | undefined {
+  if (LAYOUTS[type]) return undefined;
+  return NOT_FROM_SHIPS.includes(type) ? 'not_a_vessel' : 'other_message';
+}
+
 export function decodeMessage(bits: Payload, at: number, sink: ReportSink): void {
   if (bits.length < HEADER_BITS) return sink.refuse('too_short');
   const type = bits.unsigned(0, 6);
   const mmsi = bits.unsigned(8, 30);
   if (!isVesselMmsi(mmsi)) return sink.refuse('not_a_vessel');
   const layout = LAYOUTS[type];
-  if (!layout) return sink.refuse(NOT_FROM_SHIPS.includes(type) ? 'not_a_vessel' : 'other_message');
+  if (!layout) return sink.refuse(refusalOfType(type) ?? 'other_message');
   if (bits.length < layout.neededBits) return sink.refuse('too_short');
   for (const decode of layout.parts) {
     const report = decode(bits, mmsi, at);

@@ -36,6 +36,7 @@ const LIMITS: Partial<Record<PassageId, (ship: ShipSize) => Limits>> = {
   sound: () => ({ draughtM: 7.7 }),
   'great-belt': () => ({ draughtM: 15.4 }),
   'st-lawrence': () => ({ loaM: 225.5, beamM: 24, draughtM: 8.1 }),
+  'volga-don': () => ({ loaM: 141, beamM: 17, draughtM: 3.6 }),
 };
 
 /** Why the ship does not fit a passage, or null if she does. */

@@ -1,7 +1,19 @@
+import { resolve } from 'node:path';
 import type { LatLon } from '../../../domain/geo';
-import type { ShipSize } from '../../../domain/routes/limits';
-import type { PassageId } from '../../../domain/routes/passages';
+import { misfitOf, type ShipSize } from '../../../domain/routes/limits';
+import { CLOSED_BY_DEFAULT, PASSAGE_IDS, type PassageId } from '../../../domain/routes/passages';
 import type { Log } from '../../core/log';
+import { type Alternatives, findAlternatives } from './alternatives';
+import { createApproaches } from './approaches';
+import { loadGraph } from './cache';
+import { createFields, type DistanceField } from './fields';
+import { passageSetOf } from './gates';
+import type { SeaGraph } from './graph';
+import { createLookout } from './lookout';
+import { createNearestNode } from './nearestNode';
+import { createPilot, type SeaRoute } from './pilot';
+
+export type { DistanceField, SeaRoute };
 
 export interface Restrictions {
   avoid?: readonly PassageId[];
@@ -10,47 +22,47 @@ export interface Restrictions {
   ship?: ShipSize;
 }
 
-export interface SeaRoute {
-  /** From start to end, close enough together to be drawn with straight lines. */
-  points: LatLon[];
-  distanceNm: number;
-  /** In the order sailed. */
-  via: PassageId[];
-}
-
-export interface Alternatives {
-  /** One to three, shortest first. */
-  routes: SeaRoute[];
-  /** The passages that would have served, had the ship fitted them. */
-  leftOut: { passage: PassageId; reason: string }[];
-}
-
-/** The way to one place from everywhere. Each answer is null where there is no way by sea. */
-export interface DistanceField {
-  /** About a microsecond. */
-  distanceFrom(position: LatLon, ship?: ShipSize): number | null;
-  /** Also the course that the route makes good over its first hours, and what it goes by. */
-  wayFrom(
-    position: LatLon,
-    ship?: ShipSize,
-  ): { distanceNm: number; courseDeg: number; via: PassageId[] } | null;
-}
-
 export interface SeaRouter {
-  /** The shortest route, or null when there is none. */
+  /** The best route, or null when there is none. */
   route(from: LatLon, to: LatLon, restrictions?: Restrictions): SeaRoute | null;
   /** Throws a refusal that says why when there is no route. */
   alternatives(from: LatLon, to: LatLon, restrictions?: Restrictions): Alternatives;
-  /** One search for each set of passages that ships fit; recent searches are kept. */
+  /** One search serves every position. Recent searches are kept, so do not hold on to a field. */
   fieldTo(to: LatLon, avoid?: readonly PassageId[]): DistanceField;
 }
 
-/** Loads the sea graph from the cache folder, building it first if it is missing or outdated. */
-export async function openRouter(_cacheDir: string, _log: Pick<Log, 'info'>): Promise<SeaRouter> {
-  // SCAFFOLD
+const closedBy = ({ avoid = [], allow = [] }: Restrictions) =>
+  (passageSetOf(CLOSED_BY_DEFAULT) & ~passageSetOf(allow)) | passageSetOf(avoid);
+
+function createRouter(graph: SeaGraph): SeaRouter {
+  const lookout = createLookout(graph, graph);
+  const approaches = createApproaches(graph, lookout);
+  const pilot = createPilot(graph, approaches);
+  const fields = createFields(graph, createNearestNode(graph, lookout, approaches));
+
   return {
-    route: () => null,
-    alternatives: () => ({ routes: [], leftOut: [] }),
-    fieldTo: () => ({ distanceFrom: () => null, wayFrom: () => null }),
+    route(from, to, { ship = {}, ...choices } = {}) {
+      const tooSmall = passageSetOf(PASSAGE_IDS.filter(passage => misfitOf(passage, ship)));
+      const closed = closedBy(choices) | tooSmall;
+      return pilot(approaches.to(from), approaches.to(to), { closed });
+    },
+    alternatives: (from, to, { ship = {}, ...choices } = {}) =>
+      findAlternatives(pilot, {
+        from: approaches.to(from),
+        to: approaches.to(to),
+        closed: closedBy(choices),
+        ship,
+      }),
+    fieldTo: (to, avoid) => fields(approaches.to(to), closedBy({ avoid })),
   };
+}
+
+const opened = new Map<string, Promise<SeaRouter>>();
+
+/** Loads the sea graph once for the process, building it first if it is missing or outdated. */
+export function openRouter(cacheDir: string, log: Pick<Log, 'info'>): Promise<SeaRouter> {
+  const folder = resolve(cacheDir);
+  const router = opened.get(folder) ?? loadGraph(folder, log).then(createRouter);
+  opened.set(folder, router);
+  return router;
 }

@@ -1,0 +1,86 @@
+import { LRUCache } from 'lru-cache';
+import { bearingDeg, type LatLon } from '../../../domain/geo';
+import { misfitOf, type ShipSize } from '../../../domain/routes/limits';
+import { PASSAGE_IDS, type PassageId } from '../../../domain/routes/passages';
+import type { Approach } from './approaches';
+import { type PassageSet, passagesIn } from './gates';
+import { placeOf, type SeaGraph } from './graph';
+import { NO_NODE } from './nearestNode';
+import { arcNm, type Point, pointAt } from './sphere';
+import { growTree, ROOT, type Tree } from './tree';
+
+/** The way to one place from everywhere. Each answer is null where there is no way by sea. */
+export interface DistanceField {
+  distanceFrom(position: LatLon, ship?: ShipSize): number | null;
+  /** Also the course that the route makes good over its first hours, and what it goes by. */
+  wayFrom(
+    position: LatLon,
+    ship?: ShipSize,
+  ): { distanceNm: number; courseDeg: number; via: PassageId[] } | null;
+}
+
+const TREES_KEPT = 24;
+const FIRST_HOURS_NM = 100;
+
+function tooSmallFor(ship: ShipSize, passages: PassageSet): PassageSet {
+  let tooSmall = 0;
+  for (let rest = passages; rest !== 0; rest &= rest - 1) {
+    const lowest = rest & -rest;
+    if (misfitOf(PASSAGE_IDS[31 - Math.clz32(lowest)], ship)) tooSmall |= lowest;
+  }
+  return tooSmall;
+}
+
+export function createFields(graph: SeaGraph, nearestNode: (point: Point) => number) {
+  const recent = new LRUCache<string, Tree>({ max: TREES_KEPT });
+
+  return (goal: Approach, avoided: PassageSet): DistanceField => {
+    const trees = new Map<PassageSet, Tree>();
+
+    function treeWith(closed: PassageSet, from?: Tree): Tree {
+      let tree = trees.get(closed);
+      if (tree) return tree;
+      const key = `${goal.point.lat} ${goal.point.lon} ${closed}`;
+      tree = recent.get(key) ?? growTree(graph, goal.links, closed, from);
+      recent.set(key, tree);
+      trees.set(closed, tree);
+      return tree;
+    }
+
+    /** Closes only the passages that stand in this ship's way, so that most ships share a tree. */
+    function treeThatFits(node: number, ship: ShipSize, closed: number, from?: Tree): Tree | null {
+      const tree = treeWith(closed, from);
+      if (tree.costs[node] === Infinity) return null;
+      const tooSmall = tooSmallFor(ship, tree.passages[node]);
+      return tooSmall ? treeThatFits(node, ship, closed | (tooSmall & -tooSmall), tree) : tree;
+    }
+
+    const placeOrGoal = (node: number) => (node === ROOT ? goal.point : placeOf(graph, node));
+
+    function join(position: LatLon, ship: ShipSize = {}) {
+      const point = pointAt(position);
+      const node = nearestNode(point);
+      const tree = node === NO_NODE ? null : treeThatFits(node, ship, avoided);
+      if (!tree) return null;
+      // She need not touch her nearest node: she steers for the one after it.
+      const aim = placeOrGoal(tree.next[node]);
+      const distanceNm = tree.miles[node] - arcNm(placeOf(graph, node), aim) + arcNm(point, aim);
+      return { point, node, tree, distanceNm };
+    }
+
+    return {
+      distanceFrom: (position, ship) => join(position, ship)?.distanceNm ?? null,
+      wayFrom(position, ship) {
+        const way = join(position, ship);
+        if (!way) return null;
+        const { point, node, tree, distanceNm } = way;
+        let ahead = tree.next[node];
+        while (ahead !== ROOT && distanceNm - tree.miles[ahead] < FIRST_HOURS_NM) {
+          ahead = tree.next[ahead];
+        }
+        const courseDeg = bearingDeg(point, placeOrGoal(ahead));
+        return { distanceNm, courseDeg, via: passagesIn(tree.passages[node]) };
+      },
+    };
+  };
+}

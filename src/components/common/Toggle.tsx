@@ -8,23 +8,23 @@ interface Props {
   disabled?: boolean;
 }
 
-// In a browser the track is slimmer than the thumb, which takes its "on" colour from its own prop.
+// In a browser the track is slimmer than the thumb, so the thumb carries the colour.
 const inBrowser = Platform.OS === 'web';
 
 export function Toggle({ label, value, onChange, disabled }: Props) {
   const palette = usePalette();
-  const colours = inBrowser
-    ? { trackColor: { false: '#9E9E9E', true: '#90CAF9' }, activeThumbColor: palette.control }
-    : { trackColor: { false: palette.outline, true: palette.control } };
+  const onColours = inBrowser
+    ? { track: '#90CAF9', thumb: palette.control }
+    : { track: palette.control, thumb: fixedColours.white };
   return (
     <View style={styles.target}>
       <Switch
-        {...colours}
         aria-label={label}
         value={value}
         onValueChange={onChange}
         disabled={disabled}
-        thumbColor={fixedColours.white}
+        trackColor={{ false: '#9E9E9E', true: onColours.track }}
+        thumbColor={value ? onColours.thumb : fixedColours.white}
         hitSlop={space.sm}
         style={inBrowser && styles.large}
       />

@@ -1,15 +1,40 @@
+import { isoTimeOrNull } from '../../../domain/time';
 import type { VesselState } from '../../../domain/voyage/state';
 import type { Services } from '../services';
 import type { LiveVessel } from '../tracking/liveVessel';
+import type { Eta } from './eta';
+import { loadConditionOf } from './load';
+import type { PredictedPort } from './prediction';
+import { voyagesOf } from './voyages';
 
-export function describeState(_services: Services, vessel: LiveVessel): VesselState {
-  // SCAFFOLD
+const predictionOf = ({ port, ...prediction }: PredictedPort) => prediction;
+const basisOf = ({ etaAt, ...basis }: Eta) => basis;
+
+/** Costs a sea route or a few, so it is for one vessel and not for each row of a list. */
+export function describeState(services: Services, vessel: LiveVessel): VesselState {
+  const { imo, call, reportedEta } = vessel;
+  const { reported, leftOver, predicted, eta } = voyagesOf(services).forecast(vessel);
+  const locodes = {
+    currentPortLocode: call?.locode ?? null,
+    lastPortLocode: call?.lastLocode ?? null,
+    reportedDestLocode: reported?.locode ?? null,
+    predictedDestLocode: predicted?.port.locode ?? null,
+  };
+  const names = Object.values(locodes)
+    .filter(locode => locode !== null)
+    .map(locode => [locode, services.ports.find(locode)?.name ?? locode]);
+
   return {
-    imo: vessel.imo,
-    lastPortLocode: vessel.call?.lastLocode ?? null,
-    reportedDestLocode: null,
-    predictedDestLocode: null,
-    loadCondition: 'unknown',
-    etaPredicted: null,
+    imo,
+    ...locodes,
+    currentPortSince: isoTimeOrNull(call?.locode ? call.visitAt : null),
+    lastPortDepartedAt: isoTimeOrNull(call?.lastDepartedAt ?? null),
+    reportedDestLeftOver: leftOver,
+    reportedEtaPassed: reportedEta !== null && reportedEta < services.now(),
+    prediction: predicted ? predictionOf(predicted) : null,
+    etaPredicted: isoTimeOrNull(eta?.etaAt ?? null),
+    etaBasis: eta ? basisOf(eta) : null,
+    loadCondition: loadConditionOf(vessel),
+    portNames: Object.fromEntries(names),
   };
 }

@@ -1,0 +1,82 @@
+import { distance as editDistance } from 'fastest-levenshtein';
+import { MINOR_RANK, type Port } from '../../../../domain/ports/port';
+import { nameKey, wordsOf } from './words';
+
+/** Names shorter than this differ from other real places by a single letter. */
+const SHORTEST_MISSPELT = 7;
+const TWO_SLIPS_FROM = 10;
+const SHORTEST_CUT = 6;
+
+const TITLE = /^(PORT OF|PORT DE|PUERTO DE|PORTO DE|PORTO DI|PORT|PUERTO|MINA|AL|EL|LA|LE) /;
+const DESCRIPTION = / (PORT|PT|HARBOU?R|(OIL |MARINE )?TERMINAL|KO|GANG|HANG|CITY|BAY)$/;
+
+export const isWellKnown = ({ rank }: Port): boolean => rank < MINOR_RANK;
+
+function addTo<Item>(index: Map<string, Item[]>, key: string, item: Item): void {
+  const items = index.get(key);
+  if (!items) index.set(key, [item]);
+  else if (!items.includes(item)) items.push(item);
+}
+
+const lettersOf = (key: string) => [...key].sort().join('');
+
+/** Two letters in each other's place are one slip. */
+function slipsBetween(typed: string, name: string): number {
+  const edits = editDistance(typed, name);
+  return edits === 2 && lettersOf(typed) === lettersOf(name) ? 1 : edits;
+}
+
+/** The ports, by every way of writing them. */
+export class Gazetteer {
+  private readonly codes = new Map<string, Port>();
+  private readonly names = new Map<string, Port[]>();
+  /** Without "Port", "Harbour" and the like. */
+  private readonly bareNames = new Map<string, Port[]>();
+  /** Only well-known ports are guessed at, so importing small ones adds no guesses. */
+  private readonly guessableByInitial = new Map<string, { key: string; port: Port }[]>();
+
+  constructor(readonly ports: readonly Port[]) {
+    for (const port of ports) {
+      for (const code of port.aliasCodes) this.codes.set(code, port);
+      for (const name of [port.name, ...port.aliasNames]) {
+        for (const part of new Set([name, name.split(/[(,/]/)[0]])) this.addName(part, port);
+      }
+    }
+    for (const port of ports) this.codes.set(port.locode, port);
+  }
+
+  byCode(code: string): Port | undefined {
+    return this.codes.get(code);
+  }
+
+  byName(words: string[]): Port[] {
+    const key = nameKey(words);
+    return [...(this.names.get(key) ?? []), ...(this.bareNames.get(key) ?? [])];
+  }
+
+  /** The ports whose name this is nearest to, if it is misspelt or cut short. */
+  byNearName(words: string[]): Port[] {
+    const typed = nameKey(words);
+    if (typed.length < SHORTEST_CUT) return [];
+    const bySlips: Port[][] = [[], [], []];
+    for (const { key, port } of this.guessableByInitial.get(typed[0]) ?? []) {
+      const allowed = key.length < TWO_SLIPS_FROM ? 1 : 2;
+      if (key.startsWith(typed) && typed.length >= 0.65 * key.length) bySlips[1].push(port);
+      else if (Math.abs(key.length - typed.length) <= allowed) {
+        const slips = slipsBetween(typed, key);
+        if (slips <= allowed) bySlips[slips].push(port);
+      }
+    }
+    return bySlips.find(ports => ports.length > 0) ?? [];
+  }
+
+  private addName(name: string, port: Port): void {
+    const words = wordsOf(name);
+    const key = nameKey(words);
+    addTo(this.names, key, port);
+    if (!isWellKnown(port)) return;
+    const bare = nameKey(words.join(' ').replace(TITLE, '').replace(DESCRIPTION, '').split(' '));
+    if (bare !== key && bare.length >= 5) addTo(this.bareNames, bare, port);
+    if (key.length >= SHORTEST_MISSPELT) addTo(this.guessableByInitial, key[0], { key, port });
+  }
+}

@@ -9,6 +9,7 @@ import { layersFeature } from './maritime/layers/routes';
 import { portsFeature } from './maritime/ports/routes';
 import { routingFeature } from './maritime/routing/routes';
 import type { Services } from './maritime/services';
+import { sourcesFeature } from './maritime/sources/routes';
 import { trackingFeature } from './maritime/tracking/routes';
 import { vesselsFeature } from './maritime/vessels/routes';
 import { voyageFeature } from './maritime/voyage/routes';
@@ -38,6 +39,7 @@ const INDEPENDENT: ((services: Services) => Feature | Promise<Feature>)[] = [
   routingFeature,
   layersFeature,
   bunkersFeature,
+  sourcesFeature,
   mapFeature,
   mediaFeature,
   notesFeature,

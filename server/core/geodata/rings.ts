@@ -10,7 +10,7 @@ function spansTheWorld(line: Position[], end: number): boolean {
   const [from, to] = [line[end - 1][0], line[end][0]];
   const before = line[end - 2] ?? line.at(-2);
   const after = line[end + 1] ?? line[1];
-  return Math.abs(to - from) === 360 && before[0] === from && after[0] === to;
+  return Math.abs(to - from) > 360 - 1e-9 && before[0] === from && after[0] === to;
 }
 
 /** Sends each step the short way, so longitudes run on past ±180 and never jump. */
@@ -28,7 +28,7 @@ function unwrapRing(ring: Position[]): Position[] {
   const [first, last] = [ring[0], ring[ring.length - 1]];
   const line = unwrapLine(first[0] === last[0] && first[1] === last[1] ? ring : [...ring, first]);
   const endLon = line[line.length - 1][0];
-  if (endLon === first[0]) return line;
+  if (Math.abs(endLon - first[0]) < 180) return line;
   const pole = line.reduce((sum, [, lat]) => sum + lat, 0) < 0 ? -90 : 90;
   return [...line, [endLon, pole], [first[0], pole], line[0]];
 }

@@ -15,11 +15,17 @@ import type { AppThunk } from './reducer';
 
 type Action = AppThunk<Promise<void>>;
 
-export const refreshOutbox = (): Action => async (dispatch, getState) => {
-  const userId = getState().session.user?.id;
-  if (!userId) return;
-  const [queued, drafts] = await Promise.all([readQueue(userId), readDrafts(userId)]);
-  if (getState().session.user?.id === userId) dispatch(outboxRead({ queued, drafts }));
+let lastRead = Promise.resolve();
+
+/** Reads take turns, so that an older one never overwrites a newer. */
+export const refreshOutbox = (): Action => (dispatch, getState) => {
+  async function read() {
+    const userId = getState().session.user?.id;
+    if (!userId) return;
+    const [queued, drafts] = await Promise.all([readQueue(userId), readDrafts(userId)]);
+    if (getState().session.user?.id === userId) dispatch(outboxRead({ queued, drafts }));
+  }
+  return (lastRead = lastRead.then(read, read));
 };
 
 type WrittenNote = Omit<QueuedNote, 'id' | 'writtenAt' | 'place' | 'failures'>;

@@ -1,7 +1,8 @@
 import type { Feature } from '../../core/services';
 import type { Services } from '../../maritime/services';
+import { contactRoutes } from './contactRoutes';
+import { documentRoutes } from './documentRoutes';
 
-export function recordsFeature(_services: Services): Feature {
-  // SCAFFOLD
-  return { routes: [] };
-}
+export const recordsFeature = (services: Services): Feature => ({
+  routes: [...documentRoutes(services), ...contactRoutes(services)],
+});

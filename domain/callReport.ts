@@ -1,0 +1,88 @@
+import * as z from 'zod';
+import { formatDuration, formatTimeAt } from './format';
+import { timeSchema } from './input';
+import { noteSchema } from './notes';
+import { type CallArea, portCallSchema } from './ports/calls';
+import { countryName } from './ports/countries';
+import { zoneOffsetAt } from './ports/localTime';
+import { type Task, taskSchema } from './tasks';
+import { formatMmsi, vesselSchema } from './vessels/vessel';
+
+export const callReportSchema = portCallSchema
+  .pick({ locode: true, portName: true, timeZone: true, visitAt: true })
+  .extend({
+    teamName: z.string(),
+    madeAt: timeSchema,
+    vessel: vesselSchema,
+    calls: z.array(portCallSchema),
+    sailedAt: timeSchema.nullable().describe('Null while she is still in port'),
+    notes: z.array(noteSchema).describe('In the order written'),
+    portNoteCount: z.number().describe('Notes on the port from the same time, included or not'),
+    tasks: z.array(taskSchema),
+  });
+export type CallReport = z.infer<typeof callReportSchema>;
+
+export const REPORT_CAVEAT =
+  'Times are estimated from AIS position reports, and are not a statement of facts signed by the master.';
+
+// A report is read in later years too, so "this year" is one that no call has.
+const withYear = (time: string, offsetMinutes: number) => formatTimeAt(time, offsetMinutes, 0);
+export const utcTime = (time: string): string => withYear(time, 0);
+export const localTime = (time: string, { timeZone }: Pick<CallReport, 'timeZone'>): string =>
+  withYear(time, zoneOffsetAt(time, timeZone));
+
+const WORDS: Record<CallArea, { arrived: string; left: string; stay: string }> = {
+  anchorage: { arrived: 'Anchored', left: 'Weighed anchor', stay: 'At anchor' },
+  berth: { arrived: 'Berthed', left: 'Left the berth', stay: 'Alongside' },
+};
+
+export interface Movement {
+  label: string;
+  remark: string;
+  local: string;
+  utc: string;
+}
+
+/** A time after a gap in reports is given as a range. */
+export function movementsOf(report: CallReport): Movement[] {
+  function movement(label: string, at: string, notBefore: string | null, remarks: unknown[] = []) {
+    const times = notBefore ? [notBefore, at] : [at];
+    return {
+      label,
+      remark: [...remarks, notBefore && 'no reports between these times']
+        .filter(Boolean)
+        .join(', '),
+      local: times.map(time => localTime(time, report)).join(' to '),
+      utc: times.map(utcTime).join(' to '),
+    };
+  }
+  return report.calls.flatMap(call => {
+    const { area, departedAt, terminalName, firstSeenInPort } = call;
+    const remarks = [terminalName, firstSeenInPort && 'first seen in port'];
+    const arrival = movement(WORDS[area].arrived, call.arrivedAt, call.arrivedNotBefore, remarks);
+    if (!departedAt) return [arrival];
+    const label = departedAt === report.sailedAt ? 'Sailed' : WORDS[area].left;
+    return [arrival, movement(label, departedAt, call.departedNotBefore)];
+  });
+}
+
+/** Time in port, and in each kind of area that she used. */
+export function staysOf({ calls, visitAt, sailedAt, madeAt }: CallReport) {
+  const span = (from: string, to: string | null) => Date.parse(to ?? madeAt) - Date.parse(from);
+  const totals = new Map([[sailedAt ? 'In port' : 'In port so far', span(visitAt, sailedAt)]]);
+  for (const { area, arrivedAt, departedAt } of calls) {
+    const { stay } = WORDS[area];
+    totals.set(stay, (totals.get(stay) ?? 0) + span(arrivedAt, departedAt));
+  }
+  return [...totals].map(([label, ms]) => ({ label, value: formatDuration(ms) }));
+}
+
+export const identityOf = ({ vessel: { imo, mmsi, flag } }: CallReport): string =>
+  [imo && `IMO ${imo}`, mmsi && `MMSI ${formatMmsi(mmsi)}`, flag && countryName(flag)]
+    .filter(Boolean)
+    .join(' · ');
+
+export const outcomeOf = (task: Task, report: CallReport): string =>
+  task.completedAt
+    ? `Done by ${task.completedByName}, ${localTime(task.completedAt, report)}`
+    : `Open, ${task.assigneeName ? `assigned to ${task.assigneeName}` : 'not assigned'}`;

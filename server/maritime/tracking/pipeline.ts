@@ -85,6 +85,7 @@ export class Pipeline implements Batch {
     const vessel = this.identities.senderOfStatic(report);
     if (!vessel) return;
     const { at, name, voyage } = report;
+    const previousDest = vessel.reportedDest;
     const isOld = at < vessel.describedAt;
     const isFirst = vessel.describedAt === 0;
     const renamed = (!isOld || vessel.name === null) && takeName(vessel, name);
@@ -94,7 +95,7 @@ export class Pipeline implements Batch {
 
     vessel.describedAt = Math.max(vessel.describedAt, at);
     if (renamed || altered || widened || rerouted) this.changes.describe(vessel, renamed);
-    if (rerouted) this.watcher.onVoyageData?.(vessel, at, this);
+    if (rerouted) this.watcher.onVoyageData?.(vessel, at, this, previousDest);
   }
 
   private absorb(record: TrackedVessel, hull: TrackedVessel): void {

@@ -30,7 +30,7 @@ export interface Watcher {
   /** A new latest position, already in `vessel.fix`. Never a duplicate, late or held report. */
   onMove?(vessel: LiveVessel, from: Fix | null, to: Fix, batch: Batch): void;
   /** Her destination text, reported ETA or draught changed. */
-  onVoyageData?(vessel: LiveVessel, at: number, batch: Batch): void;
+  onVoyageData?(vessel: LiveVessel, at: number, batch: Batch, previousDest: string | null): void;
   onFact?(vessel: LiveVessel, fact: Fact, batch: Batch): void;
   /**
    * A record known by its MMSI alone has turned out to be `hull`, and has left the fleet. A hull

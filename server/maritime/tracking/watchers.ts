@@ -22,8 +22,8 @@ export class Watchers implements Watcher {
     this.each(this.watchers, watcher => watcher.onMove?.(vessel, from, to, batch));
   }
 
-  onVoyageData(vessel: LiveVessel, at: number, batch: Batch): void {
-    this.each(this.watchers, watcher => watcher.onVoyageData?.(vessel, at, batch));
+  onVoyageData(vessel: LiveVessel, at: number, batch: Batch, previousDest: string | null): void {
+    this.each(this.watchers, watcher => watcher.onVoyageData?.(vessel, at, batch, previousDest));
   }
 
   onFact(vessel: LiveVessel, fact: Fact, batch: Batch): void {

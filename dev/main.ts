@@ -1,8 +1,8 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { createServer } from 'node:http';
-import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
+import { fromCallersFolder } from '../server/commands/command';
 import { exitWith } from '../server/core/errors';
 import type { Mail } from '../server/core/mail';
 import { loadEnvironment, readSettings, type Settings } from '../server/core/settings';
@@ -10,11 +10,14 @@ import { stopOnSignal } from '../server/core/shutdown';
 import { realParts } from '../server/parts';
 import { prepareCaches } from '../server/prepare';
 import { start } from '../server/start';
+import { ApiClient } from './apiClient';
 import { databaseUrl, dropDatabase, ensureDatabase } from './databases';
 import { openFeedServer } from './feedServer';
 import { openMailCatcher } from './mailCatcher';
 import { replayLog } from './replay';
-import { AGENT, ANALYST, createTestTeam, TEST_PASSWORD } from './testAccounts';
+import { seedSamples } from './samples';
+import { runSimulation } from './simulation/run';
+import { AGENT, ANALYST, openTestTeam, TEST_PASSWORD } from './testAccounts';
 import { openDevWebApp } from './webApp';
 
 const printMail = ({ to, subject, text }: Mail) =>
@@ -43,7 +46,7 @@ async function main() {
   const mediaDir = `.cache/media/${source}`;
   if (fresh || replay)
     await Promise.all([dropDatabase(database), rm(mediaDir, { recursive: true, force: true })]);
-  const isNew = await ensureDatabase(database);
+  await ensureDatabase(database);
 
   let showMail = false;
   const mail = await openMailCatcher(caught => showMail && printMail(caught));
@@ -67,7 +70,15 @@ async function main() {
   const server = await start({ ...realParts(settings), http, webApp: webApp.handler });
   stopOnSignal(() => webApp.close().then(server.stop));
 
-  if (isNew) await createTestTeam(server.address, mail);
+  // Every start asks for codes, and a developer restarts more often than the limit allows.
+  await server.services.db.query('DELETE FROM attempt_counts');
+  const team = await openTestTeam(server.address, mail);
+  if (source === 'simulated') {
+    const { services } = server;
+    const operator = new ApiClient(server.address, settings.OPERATOR_TOKEN);
+    await runSimulation(services, operator, feed);
+    await seedSamples({ ...team, operator, services });
+  }
   showMail = true;
   printWelcome(
     settings,
@@ -75,7 +86,7 @@ async function main() {
       source
     ],
   );
-  if (replay) await replayLog(resolve(environment.INIT_CWD ?? '', replay), feed);
+  if (replay) await replayLog(fromCallersFolder(replay), feed);
 }
 
 main().catch(exitWith);

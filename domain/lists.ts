@@ -1,8 +1,12 @@
 import * as z from 'zod';
+import { fieldValuesSchema } from './fields';
 import { requiredText, timeSchema } from './input';
+import { pageQuerySchema } from './paging';
 import { portSchema } from './ports/port';
 import { subjectSchema } from './subjects';
+import { sortOrderSchema, VESSEL_SORTS } from './vessels/search';
 import { vesselSchema } from './vessels/vessel';
+import { vesselStateSchema } from './voyage/state';
 
 export const LIST_COLOURS = {
   Orange: '#E65100',
@@ -50,6 +54,23 @@ export type ListChange = z.output<typeof listChangeSchema>;
 export const listItemSchema = z.object({
   id: z.string(),
   vessel: vesselSchema.optional(),
+  ...vesselStateSchema
+    .pick({ predictedDestLocode: true, etaPredicted: true, loadCondition: true })
+    .partial().shape,
+  predictedDestName: z.string().nullish(),
   port: portSchema.optional(),
+  fields: fieldValuesSchema,
 });
 export type ListItem = z.infer<typeof listItemSchema>;
+
+export const listOrderSchema = z.object({
+  sort: z
+    .enum([...VESSEL_SORTS, 'destination', 'eta', 'load', 'locode', 'country'])
+    .or(z.string().regex(/^field\.[0-9a-f-]{36}$/))
+    .optional()
+    .describe('Without it, items are in the order added'),
+  order: sortOrderSchema,
+});
+
+export const listItemsQuerySchema = listOrderSchema.extend(pageQuerySchema.shape);
+export type ListItemsQuery = z.output<typeof listItemsQuerySchema>;

@@ -113,7 +113,22 @@ export const sheetImportSchema = z.object({
     .max(MOST_FIELDS)
     .default([]),
   rows: z
-    .array(z.object({ subjectId: subjectSchema.shape.subjectId, values: valuesSchema.default([]) }))
+    .array(
+      z.object({
+        row: z.int().optional().describe('Its number in the sheet, for messages'),
+        subjectId: subjectSchema.shape.subjectId,
+        values: valuesSchema.default([]),
+      }),
+    )
     .max(MOST_SHEET_ROWS, TOO_MANY_ROWS),
 });
 export type SheetImport = z.output<typeof sheetImportSchema>;
+
+/** The id chosen for each ambiguous row, by the row's place in the preview. */
+export type Picks = Record<number, string | undefined>;
+
+export const rowsToImport = (preview: SheetPreview, picks: Picks = {}): SheetImport['rows'] =>
+  preview.rows.flatMap(({ row, status, candidates, values }, at) => {
+    const subjectId = status === 'matched' ? candidates[0].id : picks[at];
+    return subjectId ? { row, subjectId, values } : [];
+  });

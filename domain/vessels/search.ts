@@ -2,7 +2,8 @@ import * as z from 'zod';
 import { pageOf, pageQuerySchema } from '../paging';
 import { countOf } from '../text';
 import { type Hidden, hiddenSchema, unlessBlank, vesselFilterSchema } from './filters';
-import { vesselSchema } from './vessel';
+import { statusLabel } from './status';
+import { type Vessel, vesselSchema } from './vessel';
 
 export const VESSEL_SORTS = [
   'name',
@@ -18,6 +19,9 @@ export const VESSEL_SORTS = [
   'status',
 ] as const;
 export type VesselSort = (typeof VESSEL_SORTS)[number];
+
+export const vesselSortValue = (vessel: Vessel, key: VesselSort) =>
+  key === 'status' ? statusLabel(vessel.position) : vessel[key];
 
 export const sortOrderSchema = unlessBlank(z.enum(['asc', 'desc']));
 

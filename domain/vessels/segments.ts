@@ -47,7 +47,7 @@ export type Segment = keyof typeof SUB_SEGMENTS;
 export type SubSegment<Of extends Segment = Segment> = (typeof SUB_SEGMENTS)[Of][number];
 export const SEGMENTS = Object.keys(SUB_SEGMENTS) as Segment[];
 
-export const subSegmentsOf = (segments: readonly string[]): string[] =>
+export const subSegmentsOf = (segments: readonly string[]): SubSegment[] =>
   SEGMENTS.flatMap(segment => (segments.includes(segment) ? SUB_SEGMENTS[segment] : []));
 
 const MERCHANT_COLOURS = new Map<string, string>([

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { timeSchema } from '../input';
 import { HOUR } from '../time';
-import { vesselStateSchema } from '../voyage/state';
+import { type LoadCondition, vesselStateSchema } from '../voyage/state';
 
 export const STALE_AFTER_MS = 48 * HOUR;
 
@@ -56,6 +56,9 @@ export type VesselDetail = z.infer<typeof vesselDetailSchema>;
 export const vesselParamsSchema = z.object({
   imo: z.string().max(64).describe("An IMO, an MMSI or the vessel's id"),
 });
+
+export const loadLabel = (condition: LoadCondition = 'unknown'): string | null =>
+  ({ ballast: 'Ballast', laden: 'Laden', unknown: null })[condition];
 
 export const formatMmsi = (mmsi: number): string => String(mmsi).padStart(9, '0');
 

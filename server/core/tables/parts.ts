@@ -98,7 +98,7 @@ async function* openZip(source: Source): AsyncGenerator<Part> {
   try {
     yield* await partsOfZip(source, zip).catch(refuse);
   } finally {
-    zip.close();
+    if (typeof source === 'string') zip.close();
   }
 }
 

@@ -12,6 +12,16 @@ export class BadRow {
   ) {}
 }
 
+export class BadCell extends BadRow {
+  constructor(
+    readonly heading: string,
+    readonly text: string,
+    readonly problem: string,
+  ) {
+    super(`"${heading}" ${problem}`, text);
+  }
+}
+
 /** Thrown by a cell that could be read two ways. The table settles it and reads the row again. */
 export class Unsettled {
   constructor(
@@ -77,8 +87,11 @@ export class Row<Column extends string> {
 
   /** Refuses this row, as '"Built" is not a year', with the cell's text as the detail. */
   refuse(column: Column | number, problem: string): never {
-    const heading = this.table.headings[this.placeOf(column)] || column;
-    throw new BadRow(`"${heading}" ${problem}`, cellText(this.cell(column)));
+    throw new BadCell(this.heading(column), cellText(this.cell(column)), problem);
+  }
+
+  heading(column: Column | number): string {
+    return this.table.headings[this.placeOf(column)] || String(column);
   }
 
   private placeOf(column: Column | number): number {

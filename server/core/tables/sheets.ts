@@ -25,9 +25,9 @@ function sheetOf(name: string, read: () => AsyncIterable<RawRow[]> | RawRow[][])
 
 function workbookCell(value: unknown): Cell {
   if (typeof value === 'number') return value;
+  if (!(value instanceof Date)) return String(value ?? '');
   // Excel keeps times as fractions of a day, which can fall a millisecond short.
-  if (value instanceof Date) return isoTime(Math.round(value.getTime() / SECOND) * SECOND);
-  return String(value ?? '');
+  return isoTime(Math.round(value.getTime() / SECOND) * SECOND).replace('T00:00:00.000Z', '');
 }
 
 async function readWorkbook(part: Part): Promise<Sheet[]> {

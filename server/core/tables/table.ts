@@ -39,9 +39,14 @@ export class Table<Column extends string> implements RowContext<Column> {
     return this.headings[this.places.get(column) ?? -1];
   }
 
-  get ignored(): string[] {
+  /** Where the headings stand that the layout does not know. */
+  get otherPlaces(): number[] {
     const used = new Set(this.places.values());
-    return this.headings.filter((heading, place) => heading !== '' && !used.has(place));
+    return [...this.headings.keys()].filter(place => this.headings[place] && !used.has(place));
+  }
+
+  get ignored(): string[] {
+    return this.otherPlaces.map(place => this.headings[place]);
   }
 
   /**

@@ -1,14 +1,15 @@
 import { stringify } from 'csv-stringify/sync';
 import type { Response } from 'express';
 import { pipeline } from 'node:stream/promises';
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { inTurns } from './turns';
 
 export type CsvColumn<Item> = [
   heading: string,
   cell: (item: Item) => string | number | null | undefined,
 ];
 
-const ROWS_PER_TURN = 500;
+/** The items, or batches of them that are made as they are written. */
+type Items<Item> = readonly Item[] | AsyncIterable<Item[]>;
 
 // Text that a spreadsheet would run gets a leading apostrophe. It does so after a semicolon or tab
 // too, where a spreadsheet set to that separator begins a new cell.
@@ -22,13 +23,13 @@ const toLines = (rows: unknown[][]) =>
     cast: { string: guard },
   });
 
-/** CSV that Excel opens as UTF-8, in pieces, between which other requests get their turn. */
-export async function* writeCsv<Item>(columns: CsvColumn<Item>[], items: readonly Item[]) {
+/** CSV that Excel opens as UTF-8, in pieces. */
+export async function* writeCsv<Item>(columns: CsvColumn<Item>[], items: Items<Item>) {
   yield `\uFEFF${toLines([columns.map(([heading]) => heading)])}`;
-  for (let at = 0; at < items.length; at += ROWS_PER_TURN) {
-    const some = items.slice(at, at + ROWS_PER_TURN);
-    yield toLines(some.map(item => columns.map(([, cell]) => cell(item))));
-    await nextTurn();
+  const cellsOf = (item: Item) => columns.map(([, cell]) => cell(item));
+  for await (const batch of Symbol.asyncIterator in items ? items : [items]) {
+    for await (const lines of inTurns(batch, item => toLines([cellsOf(item)])))
+      yield lines.join('');
   }
 }
 
@@ -37,7 +38,7 @@ export async function sendCsv<Item>(
   response: Response,
   name: string,
   columns: CsvColumn<Item>[],
-  items: readonly Item[],
+  items: Items<Item>,
 ): Promise<void> {
   response.attachment(`${name.replace(/[\\/:*?"<>|\p{Cc}]+/gu, '-')}.csv`);
   await pipeline(writeCsv(columns, items), response).catch((error: NodeJS.ErrnoException) => {

@@ -1,9 +1,9 @@
 import { RANGES, type VesselFilter } from '../../../domain/vessels/filters';
-import { type Segment, SEGMENTS, subSegmentsOf } from '../../../domain/vessels/segments';
+import { type Segment, SEGMENTS } from '../../../domain/vessels/segments';
 import { loadConditionOf } from '../voyage/load';
 import { parseFlag } from './flags';
 import { sameName } from './names';
-import { kindOfTypeWords } from './shipTypes';
+import { kindOfTypeWords, subSegmentsNamed } from './shipTypes';
 import { textKey, type VesselIndex } from './vesselIndex';
 
 export interface Criterion {
@@ -17,14 +17,6 @@ const segmentsNamed = (text: string): Segment[] => {
   const segment = SEGMENTS.find(name => sameName(name, text)) ?? kindOfTypeWords(text)?.[0];
   return segment ? [segment] : [];
 };
-
-/** "Aframax" names "Aframax/LR2". */
-function subSegmentsNamed(text: string, segments: Segment[]): string[] {
-  const all = subSegmentsOf(segments);
-  const exact = all.filter(name => sameName(name, text));
-  if (exact.length > 0) return exact;
-  return all.filter(name => name.split('/').some(part => sameName(part, text)));
-}
 
 const within = (label: string, column: number[], min = -Infinity, max = Infinity): Criterion => ({
   label,

@@ -1,5 +1,6 @@
 import { foldName } from '../../../domain/text';
-import type { Segment, SubSegment } from '../../../domain/vessels/segments';
+import { type Segment, type SubSegment, subSegmentsOf } from '../../../domain/vessels/segments';
+import { sameName } from './names';
 
 /** A segment, and the sub-segment where the type alone settles it. */
 export type ShipKind = [segment: Segment, subSegment?: SubSegment];
@@ -71,4 +72,12 @@ const BY_WORDS: [RegExp, ...ShipKind][] = [
 export function kindOfTypeWords(words: string): ShipKind | undefined {
   const folded = foldName(words);
   for (const [pattern, ...kind] of BY_WORDS) if (pattern.test(folded)) return kind;
+}
+
+/** "Aframax" names "Aframax/LR2". */
+export function subSegmentsNamed(text: string, segments: Segment[]): SubSegment[] {
+  const all = subSegmentsOf(segments);
+  const exact = all.filter(name => sameName(name, text));
+  if (exact.length > 0) return exact;
+  return all.filter(name => name.split('/').some(part => sameName(part, text)));
 }

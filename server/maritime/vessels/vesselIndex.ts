@@ -43,6 +43,7 @@ export class VesselIndex {
     yearBuilt: [],
     dwt: [],
   };
+  /** Whether a register names her type more closely than AIS can. */
   readonly typeIsRegistered: boolean[] = [];
   /** Folded: the name that is shown, and then any others that she has or had. */
   readonly names: string[][] = [];
@@ -70,7 +71,7 @@ export class VesselIndex {
     this.columns.imo[slot] = vessel.imo ?? NaN;
     for (const { property } of RANGES) this.columns[property][slot] = particulars[property] ?? NaN;
     for (const column of TEXT_COLUMNS) this.columns[column][slot] = textKey(particulars[column]);
-    this.typeIsRegistered[slot] = vessel.register?.segment !== undefined;
+    this.typeIsRegistered[slot] = vessel.register?.subSegment !== undefined;
 
     const known = new Set([particulars.name, vessel.name, ...vessel.formerNames]);
     this.enterNames(slot, [...known].filter(name => name !== null).map(foldName));

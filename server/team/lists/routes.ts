@@ -3,9 +3,9 @@ import { idParamsSchema, idSchema } from '../../../domain/input';
 import {
   type List,
   listChangeSchema,
-  type ListItem,
   listItemIdsSchema,
   listItemSchema,
+  listItemsQuerySchema,
   listSchema,
   newListSchema,
 } from '../../../domain/lists';
@@ -17,8 +17,8 @@ import { route } from '../../core/http/route';
 import { readCursor, toPage } from '../../core/paging';
 import type { Feature } from '../../core/services';
 import type { Services } from '../../maritime/services';
-import { describeVessel } from '../../maritime/vessels/describe';
 import { findPublicSubject } from '../subjects';
+import { itemPage } from './itemPages';
 import { announceList, requireList, storedItemIds } from './lists';
 import * as queries from './queries';
 
@@ -37,13 +37,7 @@ function checkOwner(caller: Member, list: List) {
 }
 
 export function listsFeature(services: Services): Feature {
-  const { db, fleet, ports, now } = services;
-
-  function describeItem({ type }: List, id: string): ListItem {
-    if (type === 'port') return { id, port: ports.find(id) };
-    const vessel = fleet.find(id);
-    return { id, vessel: vessel && describeVessel(vessel, now()) };
-  }
+  const { db } = services;
 
   const routes = [
     route(
@@ -131,17 +125,14 @@ export function listsFeature(services: Services): Feature {
     route(
       'GET /lists/:id/items',
       {
-        summary: "A list's vessels or ports, in the order added",
+        summary: "A list's vessels or ports, with the team's fields",
         access: 'member',
         params: idParamsSchema,
-        query: pageQuerySchema,
+        query: listItemsQuerySchema,
         answer: pageOf(listItemSchema),
       },
       async ({ caller, params, query }) => {
-        const list = await requireList(db, caller.teamId, params.id);
-        const found = await queries.listItems(db, list.id, readCursor(query.cursor, z.int()) ?? 0);
-        const { items, next } = toPage(found, last => last.position);
-        return { items: items.map(item => describeItem(list, item.id)), next };
+        return itemPage(services, await requireList(db, caller.teamId, params.id), query);
       },
     ),
 

@@ -36,7 +36,7 @@ function SegmentChips({ form }: { form: Form }) {
   const offered = [...new Set([...subSegmentsOf(splitChoices(form.values.segment)), ...chosen])];
 
   function chooseSegments(segments: string) {
-    const possible = subSegmentsOf(splitChoices(segments));
+    const possible: string[] = subSegmentsOf(splitChoices(segments));
     form.set('segment', segments);
     form.set('subSegment', chosen.filter(name => possible.includes(name)).join(','));
   }

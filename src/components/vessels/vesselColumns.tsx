@@ -1,8 +1,7 @@
 import type { Formatter } from '../../../domain/format';
 import { formatNumber } from '../../../domain/text';
-import type { VesselSort } from '../../../domain/vessels/search';
+import { type VesselSort, vesselSortValue } from '../../../domain/vessels/search';
 import { subSegmentLabel } from '../../../domain/vessels/segments';
-import { statusLabel } from '../../../domain/vessels/status';
 import { type Vessel, vesselTitle } from '../../../domain/vessels/vessel';
 import { Inline, type TableColumn, Txt } from '../common';
 import { StatusPill } from './StatusPill';
@@ -53,6 +52,6 @@ export function vesselColumns<Item>(
     ...all[key],
     key,
     cell: item => all[key].cell(vesselOf(item)),
-    sortBy: item => (key === 'status' ? statusLabel(vesselOf(item).position) : vesselOf(item)[key]),
+    sortBy: item => vesselSortValue(vesselOf(item), key),
   }));
 }

@@ -4,26 +4,34 @@ import { vesselTitle } from '../../../domain/vessels/vessel';
 import { Button, EmptyState, IconButton, Inline, PagedList, Row } from '../../components/common';
 import { SwipeToRemove } from '../../components/lists/SwipeToRemove';
 import { PortPickerSheet } from '../../components/ports/PortPickerSheet';
+import { portCaption } from '../../components/ports/PortRow';
+import { ExportButton } from '../../components/vessels/ExportButton';
 import { VesselPickerSheet } from '../../components/vessels/VesselPickerSheet';
+import { VesselRow } from '../../components/vessels/VesselRow';
+import { useAddressSorting } from '../../hooks/useAddressSorting';
 import { useBanner, useFailureBanner } from '../../hooks/useBanner';
+import { useFields } from '../../hooks/useFields';
 import { useScreenNavigation } from '../../hooks/useScreen';
-import {
-  useAddListItemMutation,
-  useListItemsInfiniteQuery,
-  useRemoveListItemMutation,
-} from '../../store/listsApi';
+import { useFormat } from '../../hooks/useSession';
+import { useListRowsInfiniteQuery } from '../../store/listRowsApi';
+import { useAddListItemMutation, useRemoveListItemMutation } from '../../store/listsApi';
+import { itemColumns, itemLines } from './itemColumns';
 
 const nameOf = ({ id, vessel, port }: ListItem) =>
   vessel ? vesselTitle(vessel) : (port?.name ?? id);
 
 export function ListItems({ list, header }: { list: List; header: ReactNode }) {
   const { navigate } = useScreenNavigation();
-  const items = useListItemsInfiniteQuery(list.id);
+  const format = useFormat();
+  const fields = useFields(list.type);
+  const { serverSorting, sortParams } = useAddressSorting();
+  const items = useListRowsInfiniteQuery({ listId: list.id, ...sortParams });
   const [addItem] = useAddListItemMutation();
   const [removeItem] = useRemoveListItemMutation();
   const showBanner = useBanner();
   const showFailure = useFailureBanner();
   const [adding, setAdding] = useState(false);
+  const hasItems = list.itemCount > 0;
   const startAdding = { label: `Add a ${list.type}`, onPress: () => setAdding(true) };
   const picker = { title: startAdding.label, onClose: () => setAdding(false) };
 
@@ -45,6 +53,14 @@ export function ListItems({ list, header }: { list: List; header: ReactNode }) {
     <IconButton label={`Remove ${nameOf(item)}`} icon="close" onPress={() => remove(item)} />
   );
 
+  function card(item: ListItem) {
+    const row = { onPress: () => open(item), controls: removeButton(item) };
+    const note = itemLines(item, fields, format);
+    if (item.vessel) return <VesselRow vessel={item.vessel} note={note} {...row} />;
+    const caption = [item.port && portCaption(item.port), note].filter(Boolean).join('\n');
+    return <Row icon="anchor" title={nameOf(item)} caption={caption} {...row} />;
+  }
+
   return (
     <>
       <PagedList
@@ -54,19 +70,33 @@ export function ListItems({ list, header }: { list: List; header: ReactNode }) {
         header={
           <>
             {header}
-            {list.itemCount > 0 && (
-              <Inline wrap>
-                <Button kind="secondary" icon="plus" {...startAdding} />
-              </Inline>
-            )}
+            <Inline wrap>
+              {hasItems && <Button kind="secondary" icon="plus" {...startAdding} />}
+              <Button
+                kind="secondary"
+                icon="tray-arrow-up"
+                label="Import"
+                onPress={() => navigate('SheetImport', { listId: list.id })}
+              />
+              {hasItems && (
+                <ExportButton
+                  path={`/lists/${list.id}/export.csv`}
+                  name={list.name}
+                  params={sortParams}
+                />
+              )}
+            </Inline>
           </>
         }
         renderCard={item => (
-          <SwipeToRemove onRemove={() => remove(item)}>
-            {/* SCAFFOLD: VesselRow or PortRow, and a table */}
-            <Row title={nameOf(item)} onPress={() => open(item)} controls={removeButton(item)} />
-          </SwipeToRemove>
+          <SwipeToRemove onRemove={() => remove(item)}>{card(item)}</SwipeToRemove>
         )}
+        table={{
+          columns: itemColumns(list.type, fields, format),
+          onOpen: open,
+          control: removeButton,
+          serverSorting,
+        }}
         empty={
           <EmptyState
             icon="playlist-plus"

@@ -1,18 +1,11 @@
 import * as z from 'zod';
-import {
-  type Field,
-  FIELD_TYPE_LABELS,
-  fieldTypeSchema,
-  newFieldSchema,
-} from '../../../domain/fields';
+import { type Field, newFieldSchema } from '../../../domain/fields';
 import { splitChoices } from '../../../domain/vessels/filters';
 import { ChoiceChips, TextField } from '../../components/common';
-import { SUBJECT_TYPE_CHOICES } from '../../components/fields/subjectTypes';
+import { FIELD_TYPE_CHOICES, SUBJECT_TYPE_CHOICES } from '../../components/fields/typeChoices';
 import { FormSheet } from '../../components/FormSheet';
 import { useForm } from '../../hooks/useForm';
 import { useChangeFieldMutation, useCreateFieldMutation } from '../../store/fieldsApi';
-
-const TYPES = fieldTypeSchema.options.map(value => ({ value, label: FIELD_TYPE_LABELS[value] }));
 
 const formSchema = z.preprocess(
   (typed: { type: string; choices: string }) => ({
@@ -67,7 +60,7 @@ export function FieldSheet({ field, onClose }: { field?: Field; onClose(): void 
           />
           <ChoiceChips
             label="Type"
-            choices={TYPES}
+            choices={FIELD_TYPE_CHOICES}
             value={form.values.type}
             onChange={type => form.set('type', type)}
           />

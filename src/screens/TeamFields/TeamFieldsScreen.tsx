@@ -11,7 +11,7 @@ import {
   Section,
   Txt,
 } from '../../components/common';
-import { SUBJECT_TYPE_CHOICES } from '../../components/fields/subjectTypes';
+import { SUBJECT_TYPE_CHOICES } from '../../components/fields/typeChoices';
 import { Screen } from '../../components/Screen';
 import { useWorkspace } from '../../hooks/useSession';
 import { useDeleteFieldMutation, useFieldsQuery } from '../../store/fieldsApi';

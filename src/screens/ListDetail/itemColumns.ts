@@ -1,7 +1,7 @@
 import { type Field, fieldParam, formatFieldValue } from '../../../domain/fields';
 import type { Formatter } from '../../../domain/format';
 import type { ListItem, ListType } from '../../../domain/lists';
-import { loadLabel } from '../../../domain/vessels/vessel';
+import { loadLabel, type Vessel } from '../../../domain/vessels/vessel';
 import type { TableColumn } from '../../components/common';
 import { PORT_COLUMNS } from '../../components/ports/PortRow';
 import { vesselColumns } from '../../components/vessels/vesselColumns';

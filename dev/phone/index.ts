@@ -1,4 +1,5 @@
 import { phonePlatform } from '../../native/platform';
 import { registerApp } from '../../native/register';
+import { createNotifeeChannel } from './notifeeChannel';
 
-registerApp(phonePlatform);
+registerApp({ ...phonePlatform, push: createNotifeeChannel() });

@@ -1,4 +1,5 @@
 import { mountApp } from '../../web/mount';
 import { webPlatform } from '../../web/platform';
+import { createBrowserChannel } from './browserChannel';
 
-mountApp(webPlatform);
+mountApp({ ...webPlatform, push: createBrowserChannel() });

@@ -1,2 +1,3 @@
-// SCAFFOLD
-export const useUnreadAlerts = (): number => 0;
+import { useUnreadAlertsQuery } from '../store/alertsApi';
+
+export const useUnreadAlerts = (): number => useUnreadAlertsQuery().data?.count ?? 0;

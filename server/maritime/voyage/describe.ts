@@ -12,7 +12,7 @@ const basisOf = ({ etaAt, ...basis }: Eta) => basis;
 
 /** Costs a sea route or a few, so it is for one vessel and not for each row of a list. */
 export function describeState(services: Services, vessel: LiveVessel): VesselState {
-  const { imo, call, reportedEta } = vessel;
+  const { imo, call, reportedDest, reportedEta, draughtM } = vessel;
   const { reported, leftOver, predicted, eta } = voyagesOf(services).forecast(vessel);
   const locodes = {
     currentPortLocode: call?.locode ?? null,
@@ -29,11 +29,14 @@ export function describeState(services: Services, vessel: LiveVessel): VesselSta
     ...locodes,
     currentPortSince: isoTimeOrNull(call?.locode ? call.visitAt : null),
     lastPortDepartedAt: isoTimeOrNull(call?.lastDepartedAt ?? null),
+    reportedDest,
     reportedDestLeftOver: leftOver,
+    reportedEta: isoTimeOrNull(reportedEta),
     reportedEtaPassed: reportedEta !== null && reportedEta < services.now(),
     prediction: predicted ? predictionOf(predicted) : null,
     etaPredicted: isoTimeOrNull(eta?.etaAt ?? null),
     etaBasis: eta ? basisOf(eta) : null,
+    draughtM,
     loadCondition: loadConditionOf(vessel),
     portNames: Object.fromEntries(names),
   };

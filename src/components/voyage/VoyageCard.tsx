@@ -16,10 +16,10 @@ const MAXIMUM_DRAUGHT = {
   typical: 'a typical maximum for her size',
 };
 
-function loadNote({ position, draftM, draftBasis }: VesselDetail, format: Formatter): string {
-  if (!position?.draughtM) return 'She reports no draught';
+function loadNote({ state, draftM, draftBasis }: VesselDetail, format: Formatter): string {
+  if (!state.draughtM) return 'She reports no draught';
   if (!draftM || !draftBasis) return 'Her maximum draught is not known';
-  const present = formatNumber(format.toLength(position.draughtM), 1);
+  const present = formatNumber(format.toLength(state.draughtM), 1);
   return `Draught ${present} of ${format.length(draftM)}, ${MAXIMUM_DRAUGHT[draftBasis]}`;
 }
 
@@ -35,9 +35,9 @@ function etaNote({ state, position }: VesselDetail, format: Formatter): string |
   return `${way} at ${speed}${stopped ? ', if she sails now' : ''}`;
 }
 
-function typedNote({ state, position }: VesselDetail): string | null {
+function typedNote({ state }: VesselDetail): string | null {
   const { reportedDestLocode: locode, reportedDestLeftOver, portNames } = state;
-  if (!locode) return position?.reportedDest ? 'Names no port that we know' : null;
+  if (!locode) return state.reportedDest ? 'Names no port that we know' : null;
   const reading = `Read as ${portNames[locode]} (${locode})`;
   return reportedDestLeftOver ? `${reading}. Seems left over from her last voyage` : reading;
 }
@@ -68,7 +68,7 @@ function PortDetail({ label, locode, names, note }: PortProps) {
 /** What she reports of her voyage, and apart from it what we estimate. */
 export function VoyageCard({ vessel }: { vessel: VesselDetail }) {
   const format = useFormat();
-  const { state, position } = vessel;
+  const { state } = vessel;
   const { portNames: names, prediction, currentPortSince, lastPortDepartedAt } = state;
 
   return (
@@ -91,12 +91,12 @@ export function VoyageCard({ vessel }: { vessel: VesselDetail }) {
           />
           <DetailRow
             label="Reported destination"
-            value={position?.reportedDest}
+            value={state.reportedDest}
             note={typedNote(vessel)}
           />
           <DetailRow
             label="Reported ETA"
-            value={format.dateTime(position?.reportedEta)}
+            value={format.dateTime(state.reportedEta)}
             note={state.reportedEtaPassed ? 'Reported ETA passed' : null}
           />
         </Card>

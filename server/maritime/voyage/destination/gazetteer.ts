@@ -1,10 +1,10 @@
 import { distance as editDistance } from 'fastest-levenshtein';
 import { MINOR_RANK, type Port } from '../../../../domain/ports/port';
-import { nameKey, wordsOf } from './words';
+import { isCommon, nameKey, wordsOf } from './words';
 
 /** Names shorter than this differ from other real places by a single letter. */
 const SHORTEST_MISSPELT = 7;
-const TWO_SLIPS_FROM = 10;
+const TWO_SLIPS_FROM = 9;
 const SHORTEST_CUT = 6;
 
 const TITLE = /^(PORT OF|PORT DE|PUERTO DE|PORTO DE|PORTO DI|PORT|PUERTO|MINA|AL|EL|LA|LE) /;
@@ -29,6 +29,7 @@ function slipsBetween(typed: string, name: string): number {
 /** The ports, by every way of writing them. */
 export class Gazetteer {
   private readonly codes = new Map<string, Port>();
+  private readonly shortCodes = new Map<string, Port[]>();
   private readonly names = new Map<string, Port[]>();
   /** Without "Port", "Harbour" and the like. */
   private readonly bareNames = new Map<string, Port[]>();
@@ -38,6 +39,7 @@ export class Gazetteer {
   constructor(readonly ports: readonly Port[]) {
     for (const port of ports) {
       for (const code of port.aliasCodes) this.codes.set(code, port);
+      if (isWellKnown(port)) addTo(this.shortCodes, port.locode.slice(2), port);
       for (const name of [port.name, ...port.aliasNames]) {
         for (const part of new Set([name, name.split(/[(,/]/)[0]])) this.addName(part, port);
       }
@@ -49,6 +51,11 @@ export class Gazetteer {
     return this.codes.get(code);
   }
 
+  /** By the last three letters of a code. */
+  byShortCode(letters: string): Port[] {
+    return this.shortCodes.get(letters) ?? [];
+  }
+
   byName(words: string[]): Port[] {
     const key = nameKey(words);
     return [...(this.names.get(key) ?? []), ...(this.bareNames.get(key) ?? [])];
@@ -58,10 +65,11 @@ export class Gazetteer {
   byNearName(words: string[]): Port[] {
     const typed = nameKey(words);
     if (typed.length < SHORTEST_CUT) return [];
+    const allowed = typed.length < TWO_SLIPS_FROM ? 1 : 2;
     const bySlips: Port[][] = [[], [], []];
     for (const { key, port } of this.guessableByInitial.get(typed[0]) ?? []) {
-      const allowed = key.length < TWO_SLIPS_FROM ? 1 : 2;
-      if (key.startsWith(typed) && typed.length >= 0.65 * key.length) bySlips[1].push(port);
+      if (key.startsWith(typed) && typed.length >= Math.min(0.66 * key.length, 9))
+        bySlips[1].push(port);
       else if (Math.abs(key.length - typed.length) <= allowed) {
         const slips = slipsBetween(typed, key);
         if (slips <= allowed) bySlips[slips].push(port);
@@ -74,9 +82,10 @@ export class Gazetteer {
     const words = wordsOf(name);
     const key = nameKey(words);
     addTo(this.names, key, port);
-    if (!isWellKnown(port)) return;
+    if (!isWellKnown(port) || isCommon(words.join(' '))) return;
     const bare = nameKey(words.join(' ').replace(TITLE, '').replace(DESCRIPTION, '').split(' '));
     if (bare !== key && bare.length >= 5) addTo(this.bareNames, bare, port);
-    if (key.length >= SHORTEST_MISSPELT) addTo(this.guessableByInitial, key[0], { key, port });
+    if (words.join('').length >= SHORTEST_MISSPELT)
+      addTo(this.guessableByInitial, key[0], { key, port });
   }
 }

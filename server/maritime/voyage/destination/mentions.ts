@@ -2,7 +2,7 @@ import { distanceNm } from '../../../../domain/geo';
 import type { Port } from '../../../../domain/ports/port';
 import { type Gazetteer, isWellKnown } from './gazetteer';
 import { liesIn, territoriesBeginning, territoriesNamed, type Territory } from './territories';
-import { FILLER, NO_PLACE, OTHER_FEATURE } from './words';
+import { isCommon, OTHER_FEATURE } from './words';
 
 const MOST_WORDS_IN_A_NAME = 5;
 
@@ -13,9 +13,9 @@ export interface Mention {
   start: number;
   end: number;
   by: 'name' | 'code' | 'guess';
+  /** The country or state beside it agrees. */
+  confirmed?: boolean;
 }
-
-const isCommon = (word: string) => FILLER.has(word) || NO_PLACE.has(word);
 
 /** "NLRTM", "NL RTM" and "NLD RTM", also with a berth number run on or a key struck twice. */
 function byCode(gazetteer: Gazetteer, words: string[]): Port[] {
@@ -30,8 +30,13 @@ function byCode(gazetteer: Gazetteer, words: string[]): Port[] {
   return port && (isWellKnown(port) || !words.some(isCommon)) ? [port] : [];
 }
 
+function byCodeEitherWay(gazetteer: Gazetteer, words: string[]): Port[] {
+  const found = byCode(gazetteer, words);
+  if (found.length > 0 || words.length !== 2 || words.some(isCommon)) return found;
+  return byCode(gazetteer, words.toReversed()).filter(isWellKnown);
+}
+
 function byName(words: string[], find: (words: string[]) => Port[]): Port[] {
-  if (words.length === 1 && isCommon(words[0])) return [];
   const found = find(words).filter(port => isWellKnown(port) || !words.every(isCommon));
   // "Singapore" is a port, but "Holland" is not the one in Michigan.
   const lands = territoriesNamed(words);
@@ -53,13 +58,19 @@ function withTerritory(mention: Mention, words: string[]): Mention {
   const { ports, start, end } = mention;
   for (let last = words.length; last > end; last--) {
     const beside = words.slice(end, last);
-    const inside = within(ports, territoriesBeginning(beside) ?? []);
-    if (inside.length > 0) return { ...mention, ports: inside, end: last };
+    const mayBeMisspelt = last === words.length && beside.length === 1 && beside[0].length > 6;
+    const named =
+      territoriesBeginning(beside) ??
+      (mayBeMisspelt ? territoriesBeginning([beside[0].slice(0, 3)]) : []);
+    const inside = within(ports, named ?? []);
+    if (inside.length > 0) return { ...mention, ports: inside, end: last, confirmed: true };
   }
   const before = territoriesBeginning(words.slice(0, start));
   const inside = within(ports, before ?? []);
-  if (inside.length > 0) return { ...mention, ports: inside, start: 0 };
+  if (inside.length > 0) return { ...mention, ports: inside, start: 0, confirmed: true };
 
+  // "Anchorage" is a port only with "Alaska".
+  if (end - start === 1 && isCommon(words[start])) return { ...mention, ports: [] };
   const after = words.slice(end);
   if (mention.by === 'code' || after.every(isCommon) || !territoriesNamed(after)) return mention;
   // After a great port's name, two letters are more often a berth than another country.
@@ -93,7 +104,7 @@ function scan(words: string[], read: Reading): Mention[] {
 export function findMentions(gazetteer: Gazetteer, words: string[]): Mention[] {
   const exact = scan(words, span => {
     const named = byName(span, name => gazetteer.byName(name));
-    const coded = named.some(isWellKnown) ? [] : byCode(gazetteer, span);
+    const coded = named.some(isWellKnown) ? [] : byCodeEitherWay(gazetteer, span);
     const isCode = coded.length > 0 && !territoriesNamed(span);
     return isCode ? { by: 'code', ports: coded } : { by: 'name', ports: named };
   });

@@ -3,11 +3,14 @@ import type { Port } from '../../../../domain/ports/port';
 import { type Gazetteer, isWellKnown } from './gazetteer';
 import { findMentions, type Mention } from './mentions';
 import { territoriesBeginning, territoriesNamed } from './territories';
-import { AT_SEA, FILLER, NO_PLACE, wordsOf } from './words';
+import { AT_SEA, isStrange, NAME_OPENERS, wordsOf } from './words';
 
 /** AIS allows 20 characters; imported tables may hold a few more. */
 const LONGEST_TEXT = 60;
+const TELLING_LENGTH = 7;
 const SAME_PLACE_NM = 30;
+export const NEARBY_NM = 250;
+const SAME_SEAS_NM = 3000;
 /** By the port's rank: the busier it is, the likelier that it is meant. */
 const DOUBTS_FORGIVEN = [2, 1, 0, 0];
 
@@ -18,9 +21,11 @@ const WAYPOINT = /\bVIA\b[^>]*/;
 
 export interface Candidate {
   port: Port;
-  /** Too weak a match to believe unless the ship is near. */
-  doubtful: boolean;
+  /** The weaker the match, the nearer the ship must be for it to be believed. */
+  withinNm: number;
 }
+
+const isWeak = ({ withinNm }: Candidate) => withinNm <= NEARBY_NM;
 
 export interface ParsedDestination {
   candidates: Candidate[];
@@ -28,18 +33,27 @@ export interface ParsedDestination {
   shuttle: boolean;
 }
 
-/** A word that could be the name of some place that we do not know. */
-const isStrange = (word: string) =>
-  /^[A-Z]{4,}$/.test(word) && !FILLER.has(word) && !NO_PLACE.has(word);
+function isDoubtful(port: Port, { by, confirmed, start, end }: Mention, words: string[]): boolean {
+  const [before, after] = [words.slice(0, start), words.slice(end)];
+  if (!before.some(isStrange) && (by === 'code' || (confirmed && start === 0))) return false;
+  const { length } = words.slice(start, end).join('');
+  // A long name of a port that ships use is seldom there by chance.
+  const isTelling = length >= TELLING_LENGTH && isWellKnown(port);
+  const doubts = [
+    length <= 3,
+    by === 'guess' && length <= TELLING_LENGTH,
+    [...before, ...after].some(isStrange) && !isTelling,
+    before.some(isStrange) || (before.length > 0 && !isWellKnown(port)),
+    NAME_OPENERS.has(words[start - 1]),
+    NAME_OPENERS.has(words[start - 1]) && !isTelling,
+  ];
+  return doubts.filter(Boolean).length > DOUBTS_FORGIVEN[port.rank - 1];
+}
 
-function isDoubtful({ rank }: Port, { by, start, end }: Mention, words: string[]): boolean {
-  const before = words.slice(0, start);
-  const hasStrangers = before.some(isStrange) || words.slice(end).some(isStrange);
-  // "New Plymouth" and "San Lorenzo" are not Plymouth and Lorenzo.
-  const mayEndLongerName = by !== 'code' && /^[A-Z]+$/.test(before.at(-1) ?? '');
-  const isShort = words.slice(start, end).join('').length <= 3;
-  const doubts = [by === 'guess', hasStrangers, mayEndLongerName, isShort].filter(Boolean).length;
-  return doubts > DOUBTS_FORGIVEN[rank - 1];
+function reachOf(port: Port, mention: Mention, words: string[]): number {
+  if (isDoubtful(port, mention, words)) return NEARBY_NM;
+  const mayHaveNamesake = mention.by === 'name' && !mention.confirmed && !isWellKnown(port);
+  return mayHaveNamesake ? SAME_SEAS_NM : Infinity;
 }
 
 /** Of "Rotterdam Botlek" the first; of "SG SIN / NL RTM" the last. */
@@ -54,10 +68,11 @@ function finalMention(mentions: Mention[]): Mention | undefined {
 function readPlace(gazetteer: Gazetteer, text: string): Candidate[] {
   const words = wordsOf(text);
   const mention = finalMention(findMentions(gazetteer, words));
-  if (!mention) return [];
+  if (!mention)
+    return gazetteer.byShortCode(words.join(' ')).map(port => ({ port, withinNm: NEARBY_NM }));
   const others = words.toSpliced(mention.start, mention.end - mention.start);
   if (others.some(word => AT_SEA.has(word))) return [];
-  return mention.ports.map(port => ({ port, doubtful: isDoubtful(port, mention, words) }));
+  return mention.ports.map(port => ({ port, withinNm: reachOf(port, mention, words) }));
 }
 
 /** A dash may join a name ("Ust-Luga"), a berth or a country to it, or part the ends of a voyage. */
@@ -72,7 +87,7 @@ function readLeg(gazetteer: Gazetteer, text: string): Candidate[] {
   const joins = findMentions(gazetteer, words).some(({ start, end }) => start < dash && end > dash);
   if (joins) return readPlace(gazetteer, text);
   const onward = readPlace(gazetteer, lastPart);
-  return onward.length > 0 || lastWords.some(isStrange) ? onward : readPlace(gazetteer, text);
+  return !onward.every(isWeak) || lastWords.some(isStrange) ? onward : readPlace(gazetteer, text);
 }
 
 /** The ports that a typed destination may mean, wherever the ship is. */
@@ -94,7 +109,7 @@ export function parseDestination(gazetteer: Gazetteer, typed: string): ParsedDes
   // In "BEIRA>MOZAMBIQUE" and "AU>NTL" the arrow is only a separator.
   const isOnePlace = () =>
     territoriesBeginning(wordsOf(last)) ?? territoriesNamed(wordsOf(legs[0]));
-  if (candidates.length === 0 && legs.length === 2 && isOnePlace()) {
+  if (candidates.every(isWeak) && legs.length === 2 && isOnePlace()) {
     const words = wordsOf(text);
     const whole = findMentions(gazetteer, words).some(
       ({ start, end }) => end - start === words.length,

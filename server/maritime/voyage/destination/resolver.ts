@@ -16,13 +16,14 @@ const RANK_WORTH = 3;
 export type DestinationResolver = (text: string | null, fix: Fix | null) => Port | undefined;
 
 function choose({ candidates, shuttle }: ParsedDestination, fix: Fix | null): Port | undefined {
-  if (candidates.length === 1 && !candidates[0].doubtful && !shuttle) return candidates[0].port;
+  const [{ port: first, withinNm }] = candidates;
+  if (candidates.length === 1 && withinNm === Infinity && !shuttle) return first;
   const awayNm = (port: Port) => (fix ? distanceNm(fix, port) : NEARBY_NM);
   const isAstern = (port: Port) => !!fix && (offCourseDeg(fix, bearingDeg(fix, port)) ?? 0) > 90;
   const unlikelihood = (port: Port) => (awayNm(port) + NEARBY_NM / 10) * RANK_WORTH ** port.rank;
 
   const ports = candidates
-    .filter(({ port, doubtful }) => !doubtful || awayNm(port) < NEARBY_NM)
+    .filter(candidate => awayNm(candidate.port) < candidate.withinNm)
     .map(({ port }) => port);
   if (!shuttle) return ports.sort((a, b) => unlikelihood(a) - unlikelihood(b)).at(0);
   return ports.findLast(port => !isAstern(port));

@@ -67,7 +67,7 @@ function authorise(prefix: string, header: string) {
 }
 
 export function MapCanvas(props: MapCanvasProps) {
-  const { mapStyle, data, camera, pressableLayers, onPress, onCameraChange } = props;
+  const { mapStyle, data, camera, pressableLayers, onPress, onCameraChange, onDrawn } = props;
   const { prefix, header } = props.authorisation;
   const map = useRef<MapRef>(null);
   const lens = useRef<CameraRef>(null);
@@ -79,6 +79,11 @@ export function MapCanvas(props: MapCanvasProps) {
   useEffect(() => {
     if (loaded && camera !== start) lens.current?.easeTo({ ...viewOf(camera), duration: 350 });
   }, [loaded, camera, start]);
+
+  // The library cannot be asked whether it is idle, so a loaded style counts as drawn.
+  useEffect(() => {
+    if (loaded) onDrawn();
+  }, [loaded, onDrawn]);
 
   async function reportPress({ lngLat, point: [x, y] }: PressEvent) {
     const features = await map.current?.queryRenderedFeatures(boxAround(x, y, REACH.finger), {
@@ -103,7 +108,6 @@ export function MapCanvas(props: MapCanvasProps) {
         onCameraChange({ ...latLonOf(center), zoom })
       }
       onDidFinishLoadingStyle={() => setLoaded(true)}
-      onDidFinishRenderingMapFully={props.onDrawn}
     >
       <Camera ref={lens} initialViewState={viewOf(start)} {...ZOOM_RANGE} />
       <Images images={IMAGES} />

@@ -86,7 +86,7 @@ function keepData(old: StyleSpecification | undefined, next: StyleSpecification)
 }
 
 export function MapCanvas(props: MapCanvasProps) {
-  const { mapStyle, data, camera, doubleTapZoom } = props;
+  const { mapStyle, data, camera, doubleTapZoom, onDrawn } = props;
   const container = useRef<HTMLDivElement>(null);
   const latest = useRef(props);
   const applied = useRef({ mapStyle, data: {} as typeof data });
@@ -128,6 +128,8 @@ export function MapCanvas(props: MapCanvasProps) {
     () => map?.doubleClickZoom[doubleTapZoom ? 'enable' : 'disable'](),
     [map, doubleTapZoom],
   );
+
+  useEffect(() => map?.triggerRepaint(), [map, onDrawn]);
 
   return <div ref={container} style={{ width: '100%', height: '100%' }} />;
 }

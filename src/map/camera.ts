@@ -36,6 +36,9 @@ export function boundsInView({ lat, lon, zoom }: Camera, { width, height }: Size
   return [lonOfX(x - across), latOfY(y + down), lonOfX(x + across), latOfY(y - down)];
 }
 
+export const isWithin = ([west, south, east, north]: Bounds, [lon, lat]: number[]): boolean =>
+  lat >= south && lat <= north && (((lon - west) % 360) + 360) % 360 <= east - west;
+
 /** The camera that shows the bounds in the part of the map that the padding leaves free. */
 export function cameraShowing(bounds: Bounds, size: Size, padding: Padding = {}): Camera {
   const { top = 0, right = 0, bottom = 0, left = 0 } = padding;

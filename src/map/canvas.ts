@@ -26,7 +26,7 @@ export interface MapCanvasProps {
   onPress(at: LatLon, features: Feature[]): void;
   /** Only where there is a mouse. */
   onHover?(hover: Hover | undefined): void;
-  /** Everything given so far has been drawn. */
+  /** Everything given so far has been drawn. Each new function is called at least once. */
   onDrawn(): void;
   onSourceFailure(sourceId: string): void;
 }

@@ -1,13 +1,9 @@
 import type { Feature } from 'geojson';
 import type { AreaOutline, PortMarker, PortMarkers } from '../../domain/map/portMarkers';
 import { collect, pointFeature } from './shapes';
-import type { MapData } from './style';
 
-const portFeature = ([subjectId, lon, lat, name]: PortMarker, order: number, colour?: string) =>
-  pointFeature(
-    { lat, lon },
-    { subjectType: 'port', subjectId, name, order, ...(colour && { colour }) },
-  );
+const portFeature = ([port, lon, lat, name]: PortMarker, order: number, colour?: string) =>
+  pointFeature({ lat, lon }, { port, name, order, ...(colour && { colour }) });
 
 const areaFeature = ({ polygons, ...properties }: AreaOutline): Feature => ({
   type: 'Feature',
@@ -19,11 +15,11 @@ const areaFeature = ({ polygons, ...properties }: AreaOutline): Feature => ({
 export function portData(
   markers: PortMarkers | undefined,
   lists: { colour: string; ports: PortMarker[] }[] = [],
-): MapData {
+) {
   const listed = lists.flatMap(({ colour, ports }) =>
     ports.map(port => portFeature(port, -1, colour)),
   );
-  const taken = new Set(listed.map(port => port.properties.subjectId));
+  const taken = new Set(listed.map(({ properties }) => properties.port));
   const others = (markers?.ports ?? []).filter(([locode]) => !taken.has(locode));
   const ports = collect([...others.map((port, order) => portFeature(port, order)), ...listed]);
   return { ports, portNames: ports, portAreas: collect(markers?.areas?.map(areaFeature) ?? []) };

@@ -1,7 +1,9 @@
 import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { BaseMap, MapProvider } from '../../domain/map/baseMaps';
 import type { PortMarkers } from '../../domain/map/portMarkers';
+import type { FleetMarkers, ListMarkers } from '../../domain/map/vesselMarkers';
 import type { Viewport } from '../../domain/map/viewport';
+import type { Track } from '../../domain/vessels/track';
 import { workingProviderStyle } from '../services/mapProvider';
 import { api } from './api';
 
@@ -16,6 +18,20 @@ const within =
 
 const mapApi = api.injectEndpoints({
   endpoints: build => ({
+    fleetMarkers: build.query<FleetMarkers, Viewport>({
+      query: within('/map/vessels'),
+      providesTags: ['vessels'],
+      keepUnusedDataFor: 0,
+    }),
+    listMarkers: build.query<ListMarkers, Viewport>({
+      query: within('/map/lists'),
+      providesTags: ['lists'],
+      keepUnusedDataFor: 0,
+    }),
+    track: build.query<Track, { id: string; from: string; to: string }>({
+      query: ({ id, ...params }) => ({ url: `/vessels/${id}/track`, params }),
+      providesTags: ['vessels'],
+    }),
     portMarkers: build.query<PortMarkers, Viewport>({
       query: within('/map/ports'),
       providesTags: ['ports'],
@@ -33,4 +49,10 @@ const mapApi = api.injectEndpoints({
   }),
 });
 
-export const { usePortMarkersQuery, useProvidedMapQuery } = mapApi;
+export const {
+  useFleetMarkersQuery,
+  useListMarkersQuery,
+  useTrackQuery,
+  usePortMarkersQuery,
+  useProvidedMapQuery,
+} = mapApi;

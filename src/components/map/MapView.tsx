@@ -1,6 +1,7 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatLatLon } from '../../../domain/format';
+import { useMapChoices } from '../../hooks/useMapChoices';
 import { useCredentials, useReachable } from '../../hooks/useSession';
 import { clampZoom, type Padding, ZOOM_RANGE } from '../../map/camera';
 import type { MapCanvasProps } from '../../map/canvas';
@@ -14,7 +15,7 @@ import { Column } from '../common';
 import { Disc } from './Disc';
 import { MapFooter } from './MapFooter';
 import type { MapCamera } from './useMapCamera';
-import { useBaseMap, useMapStyle } from './useMapStyle';
+import { useMapStyle } from './useMapStyle';
 
 interface Props extends Pick<
   MapCanvasProps,
@@ -23,6 +24,8 @@ interface Props extends Pick<
   label: string;
   camera: MapCamera;
   data: MapData;
+  /** The data for this view has yet to come. */
+  loading?: boolean;
   zones?: StyleChoices['zones'];
   /** What covers the map's edges. The controls keep clear of it. */
   padding?: Padding;
@@ -31,16 +34,18 @@ interface Props extends Pick<
 }
 
 /** What every map has: the base map, zoom discs, a scale and the credits. */
-export function MapView({ label, camera, data, zones, padding, children, ...handlers }: Props) {
+export function MapView(props: Props) {
+  const { label, camera, data, loading, zones, padding, children, ...handlers } = props;
   const { MapCanvas } = usePlatform();
   const credentials = useCredentials();
   const reachable = useReachable();
-  const { water } = INKS[useBaseMap()];
+  const { water } = INKS[useMapChoices().baseMap];
   const { attribution, ...styling } = useMapStyle(zones);
   const coastline = useMemo(() => (reachable ? undefined : bundledCoastline()), [reachable]);
   const { position } = camera;
   const view = `centred on ${formatLatLon(position)} at zoom ${position.zoom.toFixed(2)}`;
   const [drawnView, setDrawnView] = useState<string>();
+  const onDrawn = useCallback(() => setDrawnView(loading ? undefined : view), [loading, view]);
   const zoomBy = (step: number) =>
     camera.moveTo({ ...position, zoom: clampZoom(position.zoom + step) });
 
@@ -49,7 +54,7 @@ export function MapView({ label, camera, data, zones, padding, children, ...hand
       <View
         role="figure"
         aria-label={`${label}, ${view}`}
-        aria-busy={drawnView !== view}
+        aria-busy={loading || drawnView !== view}
         style={StyleSheet.absoluteFill}
       >
         <MapCanvas
@@ -62,7 +67,7 @@ export function MapView({ label, camera, data, zones, padding, children, ...hand
             header: authHeaders(credentials).Authorization,
           }}
           onCameraChange={camera.onMoved}
-          onDrawn={() => setDrawnView(view)}
+          onDrawn={onDrawn}
         />
       </View>
       <View style={[StyleSheet.absoluteFill, styles.controls, padding]}>

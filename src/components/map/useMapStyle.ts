@@ -1,21 +1,14 @@
 import { useMemo, useState } from 'react';
-import type { BaseMap } from '../../../domain/map/baseMaps';
+import { useMapChoices } from '../../hooks/useMapChoices';
 import { useCredentials } from '../../hooks/useSession';
-import { useAppSelector } from '../../hooks/useStore';
 import { isProviderSource } from '../../map/provider';
 import { buildStyle, type StyleChoices } from '../../map/style';
 import { useProvidedMapQuery } from '../../store/mapApi';
-import { usePalette } from '../../styles';
-
-export function useBaseMap(): BaseMap {
-  const { dark } = usePalette();
-  return useAppSelector(state => state.mapView.baseMap) ?? (dark ? 'dark' : 'light');
-}
 
 /** The style of the chosen base map. A provider that fails is left out until it is next asked. */
 export function useMapStyle(zones: StyleChoices['zones']) {
   const { serverUrl } = useCredentials();
-  const baseMap = useBaseMap();
+  const { baseMap } = useMapChoices();
   const { currentData: provided, fulfilledTimeStamp: askedAt } = useProvidedMapQuery(baseMap);
   const [failedAnswer, setFailedAnswer] = useState<number>();
   const provider = failedAnswer === askedAt ? undefined : provided?.style;

@@ -1,7 +1,7 @@
 import type { ExpressionSpecification, LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
 import { fonts } from '../../styles';
 import type { Inks } from '../inks';
-import { byZoom, textPaint } from './expressions';
+import { byZoom, propertyOr, textPaint } from './expressions';
 
 const markers = (
   source: string,
@@ -22,12 +22,11 @@ const markers = (
   },
   paint: {
     'icon-color': ['get', 'colour'],
-    'icon-halo-color': inks.markerEdge,
+    'icon-halo-color': propertyOr('edge', inks.markerEdge),
     'icon-halo-width': byZoom([1, 0.9], [10, 2]),
   },
 });
 
-/** The fleet, and over it and larger, the ships that are listed, selected or replayed. */
 export const vesselLayers = (inks: Inks): LayerSpecification[] => [
   markers('vessels', inks, byZoom([1, 0.5], [5, 0.7], [11, 1])),
   {
@@ -47,6 +46,7 @@ export const vesselLayers = (inks: Inks): LayerSpecification[] => [
   },
 ];
 
+/** The ships that are listed, selected or replayed: larger, and over everything else. */
 export const featuredLayers = (inks: Inks): LayerSpecification[] => [
   {
     id: 'selection',

@@ -12,13 +12,12 @@ import { invalid } from '../../core/errors';
 import { route } from '../../core/http/route';
 import type { Feature } from '../../core/services';
 import { requirePort } from '../ports/directory';
+import { portParamsSchema } from '../ports/routes';
 import type { Services } from '../services';
 import { importUpload, UPLOAD } from '../sources/importStreams';
 import { isInFuture } from '../sources/limits';
 import { bunkerImporter } from './importer';
 import * as queries from './queries';
-
-const portParams = z.object({ locode: z.string() });
 
 export function bunkersFeature(services: Services): Feature {
   const { db, now, ports, rooms, signals } = services;
@@ -55,7 +54,7 @@ export function bunkersFeature(services: Services): Feature {
       {
         summary: 'The latest price of each grade at a port',
         access: 'user',
-        params: portParams,
+        params: portParamsSchema,
         answer: portPricesSchema,
       },
       async ({ params }) => {
@@ -70,7 +69,7 @@ export function bunkersFeature(services: Services): Feature {
       {
         summary: "A year of a port's spot prices, unpaged",
         access: 'user',
-        params: portParams,
+        params: portParamsSchema,
         answer: pageOf(pastPriceSchema),
       },
       async ({ params }) => ({

@@ -1,4 +1,3 @@
-import * as z from 'zod';
 import { gradeSchema } from '../../../domain/bunkers/grades';
 import { newQuoteSchema, quoteSchema } from '../../../domain/costs/teamFigures';
 import { pageOf } from '../../../domain/paging';

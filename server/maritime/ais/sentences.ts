@@ -10,6 +10,7 @@ const DOLLAR = 0x24;
 const STAR = 0x2a;
 const COMMA = 0x2c;
 const ZERO = 0x30;
+const COLON = 0x3a;
 const BACKSLASH = 0x5c;
 const AIS_COMMAS = 6;
 
@@ -84,12 +85,14 @@ export class SentenceParser {
     return index;
   }
 
+  /** Its checksum is not held against it: Kystverket, for one, adds tags without mending it. */
   private readTagBlock(bytes: Buffer, start: number, end: number): number | undefined {
-    const star = this.scan(bytes, start, end);
-    if (star + 3 >= end || bytes[star] !== STAR || bytes[star + 3] !== BACKSLASH) return undefined;
-    if (this.isSound) this.stamp.readTagBlock(bytes, start, star);
-    else this.stamp.damaged = true;
-    return star + 4;
+    const bodyEnd = this.scan(bytes, start, end);
+    const close = bytes[bodyEnd] === STAR ? bodyEnd + 3 : bodyEnd;
+    const looksTagged = close > bodyEnd || bytes[start + 1] === COLON;
+    if (!looksTagged || close >= end || bytes[close] !== BACKSLASH) return undefined;
+    this.stamp.readTagBlock(bytes, start, bodyEnd);
+    return close + 1;
   }
 
   private readSentence(bytes: Buffer, start: number, end: number, receivedAt: number) {
@@ -104,7 +107,7 @@ export class SentenceParser {
     let next = star;
     while (next < end && !opensUnit(bytes[next])) next++;
     if (next > star + 3) this.stamp.readTrailer(bytes, star + 3, next);
-    if (!this.isSound || this.stamp.damaged) this.sink.refuse('bad_checksum');
+    if (!this.isSound) this.sink.refuse('bad_checksum');
     else if (this.commaCount !== AIS_COMMAS) this.sink.refuse('malformed');
     else this.readFields(bytes, start, receivedAt);
     this.stamp.clear();

@@ -32,12 +32,9 @@ export class Stamp {
   at: number | null = null;
   station: number | null = null;
   group: number | null = null;
-  /** A tag block failed its checksum, so the sentence's time cannot be known. */
-  damaged = false;
 
   clear(): void {
     this.at = this.station = this.group = null;
-    this.damaged = false;
   }
 
   /** `s:2573435,c:1699169531,g:1-2-3454` */

@@ -1,4 +1,5 @@
 import { inTransaction, type Pool, type Transaction } from '../../core/database';
+import type { Core } from '../../core/services';
 import { packTrack, unpackTrack } from './packing';
 import {
   DAYS_PER_PARTITION,
@@ -23,7 +24,7 @@ const DAYS_PER_DELETE = 5000;
 /** Fixes by vessel key, in any order. */
 export type Tracks = Map<number, TrackFix[]>;
 
-function packByDay(tracks: Tracks): PackedDay[] {
+export function packByDay(tracks: Tracks): PackedDay[] {
   const packed: PackedDay[] = [];
   for (const [key, unordered] of tracks) {
     const fixes = inOrder(unordered);
@@ -37,12 +38,11 @@ function packByDay(tracks: Tracks): PackedDay[] {
 }
 
 /** Packs the journal's next bucket into pieces. Answers which it was, or null if none has any. */
-export const packJournalBucket = (db: Pool, fromBucket: number) =>
-  inTransaction(db, async tx => {
-    const { bucket, records } = await takeJournalBucket(tx, fromBucket);
-    if (records) await insertPieces(tx, packByDay(recordsByKey(records)));
-    return bucket;
-  });
+export async function packJournalBucket(tx: Transaction, fromBucket: number) {
+  const { bucket, records } = await takeJournalBucket(tx, fromBucket);
+  if (records) await insertPieces(tx, packByDay(recordsByKey(records)));
+  return bucket;
+}
 
 /** Adds fixes to the vessels' whole days. Those that are there already change nothing. */
 export async function addToDays(db: Pool, tx: Transaction, tracks: Tracks): Promise<void> {
@@ -80,9 +80,19 @@ export async function joinPieces(db: Pool, beforeDay: number): Promise<void> {
 }
 
 /** Drops whole weeks, then deletes the few days that remain in small batches. */
-export async function forgetDaysBefore(db: Pool, day: number): Promise<void> {
+async function forgetDaysBefore(db: Pool, day: number): Promise<void> {
   for (const week of await partitionWeeks(db)) {
     if ((week + 1) * DAYS_PER_PARTITION <= day) await dropPartition(db, week);
   }
   while ((await deleteDaysBefore(db, day, DAYS_PER_DELETE)) > 0);
+}
+
+type Retention = Pick<Core, 'db' | 'now' | 'settings'>;
+
+export const firstDayKept = ({ now, settings }: Retention): number =>
+  settings.HISTORY_DAYS ? dayOf(now()) - settings.HISTORY_DAYS : 0;
+
+export async function tidyHistory(core: Retention): Promise<void> {
+  await joinPieces(core.db, dayOf(core.now()));
+  await forgetDaysBefore(core.db, firstDayKept(core));
 }

@@ -1,4 +1,5 @@
 import { SECOND } from '../../../domain/time';
+import { inTransaction } from '../../core/database';
 import type { Core } from '../../core/services';
 import { packJournalBucket } from './archive';
 import { BUCKETS } from './records';
@@ -40,7 +41,10 @@ export class JournalPacker {
     while (this.isDue() && !this.stopped) {
       this.owed = Math.max(0, this.owed - POSITIONS_PER_TURN);
       this.lastTurnAt = performance.now();
-      this.nextBucket = ((await packJournalBucket(this.core.db, this.nextBucket)) ?? 0) + 1;
+      const packed = await inTransaction(this.core.db, tx =>
+        packJournalBucket(tx, this.nextBucket),
+      );
+      this.nextBucket = (packed ?? 0) + 1;
     }
   }
 }

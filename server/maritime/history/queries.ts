@@ -56,6 +56,9 @@ export const takePieces = (tx: Transaction, afterKey: number, beforeDay: number,
     [afterKey, beforeDay, about],
   );
 
+export const takeVesselPieces = (tx: Transaction, key: number) =>
+  rows<PackedDay>(tx, `DELETE FROM track_pieces WHERE vessel_key = $1 RETURNING ${PACKED}`, [key]);
+
 /** Reads stored days in order to rewrite them. Writers of whole days take turns. */
 export async function lockDays(tx: Transaction, days: Omit<PackedDay, 'points'>[]) {
   await tx.query(`SELECT pg_advisory_xact_lock(hashtext('track days'))`);

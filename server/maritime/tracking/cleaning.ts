@@ -1,7 +1,7 @@
 import { distanceNm } from '../../../domain/geo';
-import { MINUTE } from '../../../domain/time';
+import { DAY, MINUTE } from '../../../domain/time';
 import type { Fix } from './liveVessel';
-import { isJump, isSameFix, isTooFast } from './motion';
+import { isJump, isOutOfReach, isSameFix, isTooFast } from './motion';
 import type { TrackedVessel } from './trackedVessel';
 
 const PRECISE_LASTS_MS = 10 * MINUTE;
@@ -27,3 +27,7 @@ export function bearsOut(latest: Fix, held: Fix, next: Fix): boolean {
   // A ship whose speed is stuck at zero hops with every report, and must not freeze.
   return isNearer && !isTooFast(latest, held) && !isTooFast(held, next);
 }
+
+/** After such a leg, the MMSI may be another ship's. */
+export const isBreak = (from: Fix, to: Fix): boolean =>
+  to.at - from.at > DAY || isOutOfReach(from, to);

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Services } from '../services';
 import { JournalPacker } from '../history/packer';
+import { watchSplits } from '../history/watcher';
+import type { Services } from '../services';
 import { Follower } from './follower';
 import { type Delivery, Intake } from './intake';
 import { RefusalCounts, registerMetrics } from './metrics';
@@ -36,7 +37,7 @@ export class Engine {
     const { db, log, now, metrics, signals } = services;
     const { store } = services.fleet;
     const refusals = new RefusalCounts();
-    const watchers = new Watchers(steps, log);
+    const watchers = new Watchers([watchSplits(), ...steps], log);
     const countBatch = registerMetrics(metrics, {
       refusals,
       queued: () => this.intake.size + (this.delivery?.reports.length ?? 0),

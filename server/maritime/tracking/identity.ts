@@ -7,6 +7,13 @@ import { broadcastOf, type Handover, setBroadcast, type TrackedVessel } from './
 
 const AT_ONCE_MS = HOUR;
 
+export interface Corrections {
+  /** Folds a record that was known by its MMSI alone into its hull. */
+  absorb(record: TrackedVessel, hull: TrackedVessel): void;
+  /** Takes an MMSI from a hull. Answers with a record of the positions since it passed on, if any. */
+  release(hull: TrackedVessel): TrackedVessel | undefined;
+}
+
 const areApart = (a: TrackedVessel | undefined, b: TrackedVessel) =>
   !!a?.fix && !!b.fix && isOutOfReach(a.fix, b.fix);
 
@@ -19,8 +26,7 @@ function propose(hull: TrackedVessel, { mmsi, name }: StaticReport): undefined {
 export class Identities {
   constructor(
     private readonly changes: FleetChanges,
-    /** Folds a record that was known by its MMSI alone into its hull. */
-    private readonly absorb: (record: TrackedVessel, hull: TrackedVessel) => void,
+    private readonly corrections: Corrections,
   ) {}
 
   senderOfPosition(report: PositionReport): TrackedVessel {
@@ -38,7 +44,7 @@ export class Identities {
     const { mmsi, imo, at } = report;
     let sender = changes.roster.byMmsi(mmsi);
     if (sender && (imo === sender.imo || imo === sender.borrowedImo)) {
-      sender.proposedImo = sender.proposedMmsi = null;
+      sender.proposedImo = sender.proposedMmsi = sender.lastSure = null;
       return sender;
     }
     if (imo === null || !isValidImo(imo)) return sender ?? changes.create(null, mmsi);
@@ -48,11 +54,11 @@ export class Identities {
       if (at < sender.describedAt) return undefined;
       if (sender.proposedImo !== imo) {
         sender.proposedImo = imo;
+        sender.lastSure ??= { fix: sender.fix, call: sender.call };
         return hull && propose(hull, report);
       }
       sender.handover = sender.proposedImo = null;
-      changes.renumber(sender, sender.imo, null);
-      sender = undefined;
+      sender = this.corrections.release(sender);
     }
     if (hull) return this.claim(hull, sender, report);
     if (!sender) return changes.create(imo, mmsi);
@@ -85,7 +91,7 @@ export class Identities {
     }
     if (hull.mmsi !== null && hull.proposedMmsi !== report.mmsi) return propose(hull, report);
     this.handOver(hull, report.mmsi);
-    if (sender) this.absorb(sender, hull);
+    if (sender) this.corrections.absorb(sender, hull);
     return hull;
   }
 
@@ -110,7 +116,7 @@ export class Identities {
     hull.handover = null;
     setBroadcast(hull, former.broadcast);
     changes.renumber(hull, hull.imo, hasPassedOn ? null : former.mmsi);
-    if (holder && !hasPassedOn) this.absorb(holder, hull);
+    if (holder && !hasPassedOn) this.corrections.absorb(holder, hull);
     return other;
   }
 }

@@ -2,8 +2,8 @@ import type { PositionReport, Refuse, Report, StaticReport } from '../ais/report
 import { endsToKeep } from '../history/thinning';
 import { takeName, takePlainFields, takeVoyageData, widenDraughts } from './broadcast';
 import type { FleetChanges } from './changes';
-import { bearsOut, isDuplicate, isNeedlesslyCoarse, simultaneousAfter } from './cleaning';
-import { Identities } from './identity';
+import { bearsOut, isBreak, isDuplicate, isNeedlesslyCoarse, simultaneousAfter } from './cleaning';
+import { type Corrections, Identities } from './identity';
 import type { Fix, LiveVessel } from './liveVessel';
 import { isJump, isOutOfReach } from './motion';
 import type { TrackedVessel } from './trackedVessel';
@@ -25,7 +25,7 @@ export interface HistorySink {
  *   7. thinned for history                             history/thinning  ┘
  *   8. committed with its batch, then announced        tracker.ts
  */
-export class Pipeline implements Batch {
+export class Pipeline implements Batch, Corrections {
   private readonly identities: Identities;
 
   constructor(
@@ -34,7 +34,7 @@ export class Pipeline implements Batch {
     private readonly watcher: Watcher,
     private readonly refuse: Refuse,
   ) {
-    this.identities = new Identities(changes, (record, hull) => this.absorb(record, hull));
+    this.identities = new Identities(changes, this);
   }
 
   take(report: Report): void {
@@ -70,6 +70,7 @@ export class Pipeline implements Batch {
 
   private move(vessel: TrackedVessel, to: Fix): void {
     const { key, fix: from, kept, draughtM } = vessel;
+    if (from && isBreak(from, to)) vessel.lastSure = { fix: from, call: vessel.call };
     vessel.simultaneous = simultaneousAfter(vessel, to);
     this.changes.place(vessel, to);
     this.watcher.onMove?.(vessel, from, to, this);
@@ -98,7 +99,20 @@ export class Pipeline implements Batch {
     if (rerouted) this.watcher.onVoyageData?.(vessel, at, this, previousDest);
   }
 
-  private absorb(record: TrackedVessel, hull: TrackedVessel): void {
+  release(hull: TrackedVessel): TrackedVessel | undefined {
+    const { mmsi, fix, lastSure } = hull;
+    this.changes.renumber(hull, hull.imo, null);
+    hull.lastSure = hull.held = hull.kept = null;
+    if (!fix || !lastSure?.fix || lastSure.fix === fix) return undefined;
+    const other = this.changes.create(null, mmsi);
+    this.changes.place(other, fix);
+    this.changes.place(hull, lastSure.fix);
+    hull.call = lastSure.call;
+    this.watcher.onSplit?.(hull, other, this);
+    return other;
+  }
+
+  absorb(record: TrackedVessel, hull: TrackedVessel): void {
     const [from, to] = [hull.fix, record.fix];
     this.changes.merge(record, hull);
     if (!from) hull.call = record.call;

@@ -45,6 +45,8 @@ export interface TrackedVessel extends LiveVessel {
   kept: Fix | null;
   /** Earlier fixes that have the same time as `fix`. */
   simultaneous: Fix[] | null;
+  /** How she stood before a silence or a leap, until a static report shows that it is still her. */
+  lastSure: Pick<LiveVessel, 'fix' | 'call'> | null;
   /** A new name or number that has been heard once. */
   proposedName: string | null;
   proposedImo: number | null;
@@ -89,6 +91,7 @@ export const blankVessel = (key: number): TrackedVessel => ({
   borrowedImo: null,
   mergedInto: null,
   slot: -1,
+  lastSure: null,
   proposedName: null,
   proposedImo: null,
   proposedMmsi: null,

@@ -37,6 +37,11 @@ export interface Watcher {
    * with no `fix` has taken over its `call`; otherwise an `onMove` to its position may follow.
    */
   onMerge?(record: LiveVessel, hull: LiveVessel, batch: Batch): void;
+  /**
+   * The hull's MMSI had passed to `other`, whose first positions were taken for the hull's. The
+   * hull's `fix` and `call` are back to what they were before those.
+   */
+  onSplit?(hull: LiveVessel, other: LiveVessel, batch: Batch): void;
   /** About once a second, with or without reports. */
   onTick?(now: number, batch: Batch): void;
   /** Hands over what was gathered since the last call. */

@@ -34,6 +34,10 @@ export class Watchers implements Watcher {
     this.each(this.watchers, watcher => watcher.onMerge?.(record, hull, batch));
   }
 
+  onSplit(hull: LiveVessel, other: LiveVessel, batch: Batch): void {
+    this.each(this.watchers, watcher => watcher.onSplit?.(hull, other, batch));
+  }
+
   onTick(now: number, batch: Batch): void {
     this.each(this.watchers, watcher => watcher.onTick?.(now, batch));
   }

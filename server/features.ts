@@ -22,6 +22,7 @@ import { mapFeature } from './team/map/routes';
 import { mediaFeature } from './team/media/routes';
 import { membersFeature } from './team/members/routes';
 import { notesFeature } from './team/notes/routes';
+import { offlineFeature } from './team/offline/routes';
 import { recordsFeature } from './team/records/routes';
 import { regionsFeature } from './team/regions/routes';
 import { reportsFeature } from './team/reports/routes';
@@ -44,6 +45,7 @@ const INDEPENDENT: ((services: Services) => Feature | Promise<Feature>)[] = [
   mediaFeature,
   notesFeature,
   recordsFeature,
+  offlineFeature,
   tasksFeature,
   reportsFeature,
   fieldsFeature,

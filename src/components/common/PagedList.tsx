@@ -1,11 +1,13 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import type { Page } from '../../../domain/paging';
 import { READING_WIDTH, space, useRoomy } from '../../styles';
 import { Button } from './Button';
 import { Column } from './Flex';
 import { type QueryState, Waiting } from './Loaded';
 import { type Sorting, type TableColumn, TableHead, TableRow, useSortedRows } from './table';
+
+const MIN_COLUMN_WIDTH = 90;
 
 export interface PagedQuery<Item> extends QueryState<{ pages: Page<Item>[] }> {
   hasNextPage?: boolean;
@@ -67,7 +69,7 @@ export function PagedList<Item>({
       <View style={styles.card}>{renderCard(item)}</View>
     );
 
-  return (
+  const list = (
     <FlatList
       data={rows}
       keyExtractor={keyOf}
@@ -91,10 +93,23 @@ export function PagedList<Item>({
       ListFooterComponent={<ShowMore query={query} />}
     />
   );
+  if (!table) return list;
+
+  const minWidth = table.columns.reduce((sum, { grow = 1 }) => sum + grow * MIN_COLUMN_WIDTH, 0);
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.sideways, { minWidth }]}
+    >
+      {list}
+    </ScrollView>
+  );
 }
 
 const styles = StyleSheet.create({
   content: { padding: space.gutter },
+  sideways: { width: '100%' },
   reading: { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' },
   header: { paddingBottom: space.md },
   card: { paddingBottom: space.sm },

@@ -17,6 +17,7 @@ const SEPARATORS = ['\t', ';', '|', ','];
 const SAMPLE_LINES = 60;
 const MOST_LINES_IN_A_ROW = 100;
 const LONGEST_LINE = 2 ** 20;
+const NOT_TEXT = /(\0[^\0]){3}|^%PDF|^\uFFFD(PNG|\uFFFD)/;
 
 const parse = (text: string, delimiter: string) =>
   Papa.parse<string[]>(text, { delimiter, newline: '\n' });
@@ -88,11 +89,17 @@ class RowSplitter {
 export async function* readCsv(part: Part, encoding: string): AsyncGenerator<RawRow[]> {
   const decoder = new TextDecoder(encoding);
   const splitter = new RowSplitter();
+  let rows: RawRow[] = [];
   for await (const bytes of part.read()) {
-    yield splitter.take(decoder.decode(bytes, { stream: true }), false);
+    yield rows;
+    const text = decoder.decode(bytes, { stream: true });
+    if (NOT_TEXT.test(text.slice(0, 200))) {
+      throw new OperatorError(`${part.name} is not UTF-8 text. Save it as "CSV UTF-8" or XLSX.`);
+    }
+    rows = splitter.take(text, false);
     if (splitter.pending.length > LONGEST_LINE) {
       throw new OperatorError(`${part.name} is not a table: it has a line of over 1 MB.`);
     }
   }
-  yield splitter.take(`${decoder.decode()}\n`, true);
+  yield rows.concat(splitter.take(`${decoder.decode()}\n`, true));
 }

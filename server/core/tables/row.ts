@@ -1,5 +1,6 @@
 import { isoTime } from '../../../domain/time';
 import type { Cell } from './csv';
+import { unguard } from './formulas';
 import { cellText, type Header } from './header';
 import { type Convention, DATES, DECIMALS, type Spelling } from './spelling';
 import { parseDay } from './times';
@@ -43,7 +44,6 @@ const PLAIN_NUMBER = /^-?(?![1-9]\d{0,2}\.\d{3}$)\d{1,15}(\.\d+)?$/;
 const NO_TEXT = /^([-–—]*|#?n\/a)$/i;
 const NO_VALUE = /^(n\.?a\.?|nan|null|none|unknown|undefined|tb[acdn]|\?+)$/i;
 const SPREADSHEET_ERROR = /^#(REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!)$/;
-const FORMULA_GUARD = /^'(?=[=+\-@])/;
 const DAYS = { ...DATES, parse: parseDay };
 
 /** A column is given by its name in the layout, or by its place. An empty cell is null. */
@@ -60,7 +60,7 @@ export class Row<Column extends string> {
     const text = cellText(cell);
     if (text.includes('\uFFFD')) this.refuse(column, 'is not UTF-8 text (save as "CSV UTF-8")');
     if (SPREADSHEET_ERROR.test(text)) this.refuse(column, 'holds a spreadsheet error');
-    return NO_TEXT.test(text) ? null : text.replace(FORMULA_GUARD, '');
+    return NO_TEXT.test(text) ? null : unguard(text);
   }
 
   /** `piece` reads a part of the cell, such as one half of "183 / 32". */

@@ -131,12 +131,9 @@ export async function firstRows(sheet: Sheet): Promise<RawRow[]> {
 }
 
 /** Why a source has no header, given the first of its rows. */
-export function noTable<Column extends string>(name: string, layout: Layout<Column>, row?: RawRow) {
+function noTable<Column extends string>(name: string, layout: Layout<Column>, row?: RawRow) {
   if (!row) return new OperatorError(`${name} is empty.`);
   const start = row.cells.join(', ');
-  if (start.includes('\0')) {
-    return new OperatorError(`${name} is not UTF-8 text. Save it as "CSV UTF-8" or XLSX.`);
-  }
   return new OperatorError(
     `${name} has no header row with ${describeRequired(layout)}. It begins: ${cellText(start).slice(0, 120)}`,
   );

@@ -1,6 +1,7 @@
 import { stringify } from 'csv-stringify/sync';
 import type { Response } from 'express';
 import { pipeline } from 'node:stream/promises';
+import { guard } from './formulas';
 import { inTurns } from './turns';
 
 export type CsvColumn<Item> = [
@@ -10,11 +11,6 @@ export type CsvColumn<Item> = [
 
 /** The items, or batches of them that are made as they are written. */
 type Items<Item> = readonly Item[] | AsyncIterable<Item[]>;
-
-// Text that a spreadsheet would run gets a leading apostrophe. It does so after a semicolon or tab
-// too, where a spreadsheet set to that separator begins a new cell.
-const FORMULA_START = /(^|[;\t\r\n])(?=[\s"]*[=+\-@＝＋－＠])/g;
-const guard = (text: string) => text.replace(FORMULA_START, "$1'");
 
 const toLines = (rows: unknown[][]) =>
   stringify(rows, {

@@ -53,6 +53,6 @@ for (const names of [countries.getNames('en', { select: 'all' }), OTHER_NAMES]) 
 
 /** The two-letter code of "CY", "CYP", "Cyprus" or "Cyprus (CYP)". In "Portugal (MAR)" the name wins. */
 export function parseFlag(text: string): string | undefined {
-  const readings = [text, ...text.split(/[()[\]]| - /)];
+  const readings = [text, ...text.split(/[()[\],]| - /)];
   return readings.map(reading => CODES.get(countryKey(reading))).find(Boolean);
 }

@@ -20,7 +20,6 @@ import {
 } from '../../core/tables';
 import { describeRequired, findHeader } from '../../core/tables/header';
 import { BadCell } from '../../core/tables/row';
-import { noTable } from '../../core/tables/table';
 import { cellReader, planFields } from './columns';
 import { type Entry, NAMING_COLUMNS, namingsIn } from './entries';
 
@@ -96,12 +95,10 @@ export async function readSheet(source: Source, known: Field[], query: PreviewQu
   const sheets = [];
   for await (const sheet of readSheets(source)) {
     const rows = await firstRows(sheet);
-    if (rows.length > 0) sheets.push({ sheet, first: rows[0], header: findHeader(rows, layout) });
+    if (rows.length > 0) sheets.push({ sheet, header: findHeader(rows, layout) });
   }
   const chosen = sheets.find(({ header }) => header) ?? sheets.at(0);
-  if (!chosen || (!chosen.header && chosen.first.cells.join().includes('\0'))) {
-    throw noTable(query.fileName, layout, chosen?.first);
-  }
+  if (!chosen) throw invalid(`${query.fileName} is empty.`);
 
   const { sheet, header } = chosen;
   const { dates, decimal } = query;

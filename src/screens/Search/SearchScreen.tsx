@@ -6,7 +6,9 @@ import { Screen } from '../../components/Screen';
 import { FilterBar } from '../../components/vessels/FilterBar';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useScreenNavigation, useScreenParams } from '../../hooks/useScreen';
+import { useReachable } from '../../hooks/useSession';
 import { READING_WIDTH, space, useRoomy } from '../../styles';
+import { Offline } from './Offline';
 import { PortResults } from './PortResults';
 import { VesselResults } from './VesselResults';
 
@@ -29,6 +31,7 @@ export function SearchScreen() {
   const navigation = useScreenNavigation<'Search'>();
   const { text, setText, q } = useTypedQuery(params.q ?? '');
   const roomy = useRoomy();
+  const reachable = useReachable();
   const inPorts = params.in === 'ports';
   const filters = filtersIn(params);
 
@@ -56,6 +59,11 @@ export function SearchScreen() {
       {toggle}
     </FilterBar>
   );
+  const results = inPorts ? (
+    <PortResults q={q} controls={toggle} />
+  ) : (
+    <VesselResults q={q} filters={filters} controls={filterBar} />
+  );
 
   return (
     <Screen fill title="Search" subtitle="Vessels and ports worldwide">
@@ -67,10 +75,10 @@ export function SearchScreen() {
           onChangeText={setText}
         />
       </Column>
-      {inPorts ? (
-        <PortResults q={q} controls={toggle} />
+      {reachable ? (
+        results
       ) : (
-        <VesselResults q={q} filters={filters} controls={filterBar} />
+        <Offline type={inPorts ? 'port' : 'vessel'} text={text} controls={toggle} />
       )}
     </Screen>
   );

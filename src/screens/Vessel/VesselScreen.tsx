@@ -14,6 +14,7 @@ import { type HeaderAction, Screen } from '../../components/Screen';
 import { SubjectTasks } from '../../components/tasks/SubjectTasks';
 import { StatusPill } from '../../components/vessels/StatusPill';
 import { VoyageCard } from '../../components/voyage/VoyageCard';
+import { useRememberSubject } from '../../hooks/useRememberSubject';
 import { useRefreshEvery, useScreenNavigation, useScreenParams } from '../../hooks/useScreen';
 import { useShowOnMap } from '../../hooks/useShowOnMap';
 import { useVesselQuery } from '../../store/vesselsApi';
@@ -63,6 +64,7 @@ function OpenVessel({ vessel }: { vessel: VesselDetail }) {
     (): NamedSubject => ({ subjectType: 'vessel', subjectId: vessel.id, subjectName: title }),
     [vessel.id, title],
   );
+  useRememberSubject(subject);
   const showOnMap = useShowOnMap();
   // At desktop width the map is already beside her.
   const mapAction: HeaderAction | false = !useWide() &&

@@ -2,8 +2,7 @@
 export interface VoyageState {
   /** When her latest port visit began. A voyage runs from one arrival to the next. */
   beganAt?: number;
-  /** Her destination text, and when it last came to name another port. */
-  typed?: string | null;
+  /** When her destination text last came to name another port. */
   typedAt?: number;
   /** Her means under way in recent hours, and the sailing time that they rest on. */
   pace?: { speedKn: number; courseDeg: number; overMs: number; savedKn: number };

@@ -5,17 +5,12 @@ import { followPace } from './pace';
 export const voyageWatcher = (resolve: DestinationResolver): Watcher => ({
   onMove: followPace,
 
-  onVoyageData(vessel, at, batch) {
-    const { reportedDest, fix } = vessel;
-    const before = vessel.voyage?.typed ?? null;
-    if (reportedDest === before) return;
-    const voyage = (vessel.voyage ??= {});
-    voyage.typed = reportedDest;
+  onVoyageData(vessel, at, batch, previousDest) {
+    if (vessel.reportedDest === previousDest) return;
+    const port = resolve(vessel.reportedDest, vessel.fix);
+    if (port === resolve(previousDest, vessel.fix)) return;
+    (vessel.voyage ??= {}).typedAt = at;
     batch.save(vessel);
-
-    const port = resolve(reportedDest, fix);
-    if (port === resolve(before, fix)) return;
-    voyage.typedAt = at;
     if (port) batch.announce(vessel, { kind: 'destinationSet', locode: port.locode, at });
   },
 

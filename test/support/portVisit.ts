@@ -14,7 +14,7 @@ const SHIP = {
 };
 
 export const IN_THE_CHANNEL = { lat: 50.2, lon: -1, sogKn: 12, cogDeg: 75 };
-export const ANCHORED = { lat: 52.08, lon: 3.72, sogKn: 0.1, navStatus: 1 };
+export const ANCHORED = { lat: 52.09, lon: 3.85, sogKn: 0.1, navStatus: 1 };
 export const BERTHED = { lat: 51.95, lon: 4.05, sogKn: 0, navStatus: 5 };
 export const OUTBOUND = { lat: 51.9, lon: 2.3, sogKn: 13, cogDeg: 250 };
 

@@ -1,21 +1,29 @@
 import type { RequestHandler } from 'express';
 import type { Server } from 'node:http';
-import { resolve } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import type { Plugin } from 'vite';
 
-/** The web app from source, with hot reloading, entered through dev/web/main.ts. */
+/** Starts the page from the dev entry, which hands in a push channel. */
+export const devEntry: Plugin = {
+  name: 'dev-entry',
+  transformIndexHtml: {
+    order: 'pre',
+    handler: (html, { server }) =>
+      html.replace(
+        '/main.ts',
+        server ? `/@fs${pathToFileURL('dev/web/main.ts').pathname}` : '../dev/web/main.ts',
+      ),
+  },
+};
+
+/** The web app from source, with hot reloading. */
 export async function openDevWebApp(http: Server) {
-  const { createServer, normalizePath } = await import('vite');
-  const entry = `/@fs/${normalizePath(resolve('dev/web/main.ts')).replace(/^\//, '')}`;
+  const { createServer } = await import('vite');
   const vite = await createServer({
     configFile: 'vite.config.mts',
     logLevel: 'error',
     server: { middlewareMode: true, hmr: { server: http } },
-    plugins: [
-      {
-        name: 'dev-entry',
-        transformIndexHtml: { order: 'pre', handler: html => html.replace('/main.ts', entry) },
-      },
-    ],
+    plugins: [devEntry],
   });
   const handler: RequestHandler = (request, response, next) => {
     // Hot reloading needs an inline script, and Vite expects its base path in the URL.

@@ -1,4 +1,5 @@
 import type { Command } from './commands/command';
+import { exportTeamCommand } from './commands/exportTeam';
 import { importCommand } from './commands/import';
 import { supportCommand } from './commands/support';
 import { testMailCommand } from './commands/testMail';
@@ -6,6 +7,7 @@ import { exitWith, OperatorError } from './core/errors';
 
 const COMMANDS = new Map<string, Command>([
   ['import', importCommand],
+  ['export-team', exportTeamCommand],
   ['support', supportCommand],
   ['test-mail', testMailCommand],
 ]);

@@ -21,6 +21,7 @@ import { listsFeature } from './team/lists/routes';
 import { mapFeature } from './team/map/routes';
 import { mediaFeature } from './team/media/routes';
 import { membersFeature } from './team/members/routes';
+import { watchMerges } from './team/merges/watcher';
 import { notesFeature } from './team/notes/routes';
 import { offlineFeature } from './team/offline/routes';
 import { recordsFeature } from './team/records/routes';
@@ -66,7 +67,7 @@ export async function createFeatures(services: Services): Promise<Feature[]> {
     await voyageFeature(services),
     await alertsFeature(services),
   ];
-  const watchers = watching.map(feature => feature.watcher);
+  const watchers = [...watching.map(feature => feature.watcher), watchMerges(services)];
   return [
     ...(await Promise.all(INDEPENDENT.map(create => create(services)))),
     ...watching,

@@ -1,8 +1,10 @@
+import * as layers from './layers';
 import * as lists from './lists';
+import * as prices from './prices';
 import type { SampleWorld } from './world';
 
 /** Prices and layers are made anew on each start, so they never look outdated; team content only once. */
 export async function seedSamples(world: SampleWorld): Promise<void> {
   const teamContent = world.isNew ? [lists] : [];
-  for (const { seed } of [...teamContent]) await seed(world);
+  for (const { seed } of [layers, prices, ...teamContent]) await seed(world);
 }

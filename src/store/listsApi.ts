@@ -1,4 +1,4 @@
-import type { List, ListChange, ListItem, ListType, NewList } from '../../domain/lists';
+import type { List, ListChange, ListType, NewList } from '../../domain/lists';
 import type { Page } from '../../domain/paging';
 import { api, byCursor, changes, type Cursor } from './api';
 
@@ -17,15 +17,6 @@ export const listsApi = api.injectEndpoints({
     }),
     list: build.query<List, string>({
       query: id => ({ url: `/lists/${encodeURIComponent(id)}`, params: withoutItems }),
-      providesTags: ['lists'],
-      extraOptions: { keepOffline: true },
-    }),
-    listItems: build.infiniteQuery<Page<ListItem>, string, Cursor>({
-      infiniteQueryOptions: byCursor,
-      query: ({ queryArg, pageParam }) => ({
-        url: `/lists/${queryArg}/items`,
-        params: { cursor: pageParam },
-      }),
       providesTags: ['lists'],
       extraOptions: { keepOffline: true },
     }),
@@ -62,7 +53,6 @@ export const listsApi = api.injectEndpoints({
 export const {
   useListsInfiniteQuery,
   useListQuery,
-  useListItemsInfiniteQuery,
   useCreateListMutation,
   useChangeListMutation,
   useDeleteListMutation,

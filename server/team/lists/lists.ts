@@ -9,7 +9,10 @@ import { findList } from './queries';
 /** The signal sent, with "teamId listId", when a list or its items have changed. */
 export const LIST_CHANGED = 'list';
 
-export async function announceList({ signals, rooms }: Core, { id, teamId }: List): Promise<void> {
+export async function announceList(
+  { signals, rooms }: Core,
+  { id, teamId }: Pick<List, 'id' | 'teamId'>,
+): Promise<void> {
   await signals.send(LIST_CHANGED, `${teamId} ${id}`);
   rooms.toTeam(teamId, 'list:changed', { id });
 }

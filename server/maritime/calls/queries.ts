@@ -1,4 +1,4 @@
-import type { PortCall } from '../../../domain/ports/calls';
+import type { CallArea, PortCall } from '../../../domain/ports/calls';
 import { type Db, execute, rows } from '../../core/database';
 import { PAGE_LIMIT } from '../../core/paging';
 import type { Call, Stop } from './state';
@@ -8,6 +8,14 @@ export type Keyed<Row> = Row & { vesselKey: number };
 export type StoredCall = Keyed<
   Omit<PortCall, 'vesselId' | 'imo' | 'portName' | 'terminalName' | 'timeZone'>
 > & { terminal: string | null };
+
+/** Two records that turned out to be one hull. */
+export interface Handover {
+  fromKey: number;
+  toKey: number;
+  /** Otherwise the hull's own state stands, and the other record's open call is dropped. */
+  withOpenCall: boolean;
+}
 
 const CALL = `
   vessel_key AS "vesselKey", locode, terminal, area, visit_at AS "visitAt",
@@ -77,6 +85,26 @@ export const insertStops = (db: Db, stops: Keyed<Stop>[]) =>
     [JSON.stringify(stops)],
   );
 
+export const handOver = (db: Db, handovers: Handover[]) =>
+  execute(
+    db,
+    `WITH given AS (
+       SELECT * FROM json_to_recordset($1) AS given ("fromKey" int, "toKey" int, "withOpenCall" bool)
+     ), calls AS (
+       DELETE FROM port_calls USING given WHERE vessel_key = "fromKey" RETURNING *
+     ), stops AS (
+       DELETE FROM vessel_stops USING given WHERE vessel_key = "fromKey" RETURNING *
+     ), moved_stops AS (
+       INSERT INTO vessel_stops SELECT "toKey", at, lat, lon, area, stored_on FROM stops
+       ON CONFLICT DO NOTHING
+     )
+     INSERT INTO port_calls
+     SELECT "toKey", arrived_at, departed_at, arrived_not_before, departed_not_before, visit_at,
+       first_seen, area, locode, terminal
+     FROM calls WHERE departed_at IS NOT NULL OR "withOpenCall" ON CONFLICT DO NOTHING`,
+    [JSON.stringify(handovers)],
+  );
+
 /** A page of a vessel's calls, newest first. */
 export const listCalls = (db: Db, vesselKey: number, before?: string) =>
   rows<StoredCall>(
@@ -94,10 +122,12 @@ export const listVisitCalls = (db: Db, vesselKey: number, visitAt: string) =>
     [vesselKey, visitAt],
   );
 
-export const listOpenCalls = (db: Db, locode: string) =>
-  rows<StoredCall>(db, `SELECT ${CALL} FROM port_calls WHERE locode = $1 AND departed_at IS NULL`, [
-    locode,
-  ]);
+export const listOpenCalls = (db: Db, locode: string, area: CallArea) =>
+  rows<StoredCall>(
+    db,
+    `SELECT ${CALL} FROM port_calls WHERE locode = $1 AND departed_at IS NULL AND area = $2`,
+    [locode, area],
+  );
 
 /** Of each visit, the call that closed last. */
 export const listClosedCalls = (db: Db, locode: string, since: string) =>

@@ -56,7 +56,7 @@ function hasNewStatus(spot: Spot, { from, to }: Leg): boolean {
 /** The place that both reports of a ship at rest lie in. */
 function placeOf({ from, to, waters }: Leg): Place | undefined {
   const place = waters.placeAt(to, reportedArea(to));
-  return place && waters.holds(place, from) ? place : undefined;
+  return place && waters.harbour(place.locode)?.holds(from) ? place : undefined;
 }
 
 function atSea(state: CallState | null, leg: Leg): CallChange | undefined {
@@ -113,11 +113,12 @@ function lying(visit: Visit, leg: Leg): CallChange | undefined {
   const moved = offNm > SWING_NM;
   if (!moved && !movedOff && !isUnderWay(to) && !hasNewStatus(spot, leg)) return undefined;
 
-  const outlined = waters.isOutlined(latest, spot, SWING_NM);
+  const harbour = waters.harbour(latest.locode);
+  const outlined = harbour?.outlines(latest.area, spot, SWING_NM);
   const margin = isUnderWay(to) ? 0 : SWING_NM;
   const gone = outlined
-    ? !waters.isOutlined(latest, to, margin)
-    : offNm > REACH_NM[latest.area] || (moved && !waters.holds(latest, to, margin));
+    ? !harbour?.outlines(latest.area, to, margin)
+    : offNm > REACH_NM[latest.area] || (moved && !harbour?.holds(to, margin));
   if (gone) return new CallChange(visit).close(latest, movedOff ?? momentOf(leg));
   if (isAtRest(leg)) return resettle(visit, leg, moved);
   if (outlined || !moved || movedOff) return undefined;
@@ -125,9 +126,10 @@ function lying(visit: Visit, leg: Leg): CallChange | undefined {
 }
 
 function hasLeftPort({ latest, spot }: Visit, { from, to, waters }: Leg): boolean {
-  if (to.at - from.at > STALE_AFTER_MS) return true;
-  const inbound = latest.area === 'anchorage' && waters.isInward(latest.locode, spot, to);
-  return !inbound && !waters.surrounds(latest.locode, to);
+  const harbour = waters.harbour(latest.locode);
+  if (!harbour || to.at - from.at > STALE_AFTER_MS) return true;
+  const inbound = latest.area === 'anchorage' && harbour.isNearer(to, spot);
+  return !inbound && !harbour.surrounds(to);
 }
 
 function shifting(visit: Visit, leg: Leg, begun?: CallChange): CallChange | undefined {
@@ -167,7 +169,7 @@ export function stepCall(
 
   const after = change?.state ?? state;
   const mayArrive = !after?.area || after.movedOff !== undefined;
-  if (!mayArrive || !waters.isInPort(to)) return change;
+  if (!mayArrive || waters.at(to).length === 0) return change;
   const sighting = { at: to.at, notBefore: from?.at ?? null, firstSeen: from === null };
   return (change ?? new CallChange(state)).note({ sighting });
 }

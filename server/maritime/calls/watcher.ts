@@ -17,6 +17,13 @@ export function watchCalls(ports: PortDirectory): Watcher {
       batch.save(vessel);
       for (const fact of change.facts) batch.announce(vessel, fact);
     },
+    onMerge(record, hull) {
+      log.addHandover({
+        fromKey: record.key,
+        toKey: hull.key,
+        withOpenCall: hull.call === record.call,
+      });
+    },
     drain() {
       if (log.size === 0) return undefined;
       const gathered = log;

@@ -3,9 +3,9 @@ import { readFileSync } from 'node:fs';
 import Papa from 'papaparse';
 import type { LatLon } from '../../../domain/geo';
 import { MINOR_RANK, type Port, tradeSchema } from '../../../domain/ports/port';
+import { isLocode } from './codes';
 
 const SEA_PORTS = 'node_modules/sea-ports/lib/ports.json';
-const LOCODE = /^[A-Z]{2}[A-Z2-9]{3}$/;
 const AFTER_THE_NAME = /,.*| \(.*/;
 
 /** A further centre of a port that sprawls far from its listed point. */
@@ -51,8 +51,8 @@ function ownPorts(): Port[] {
     const others = aliases ? aliases.split('|') : [];
     return {
       ...minorPort(locode, name, { lat: Number(lat), lon: Number(lon) }),
-      aliasCodes: others.filter(alias => LOCODE.test(alias)),
-      aliasNames: others.filter(alias => !LOCODE.test(alias)),
+      aliasCodes: others.filter(isLocode),
+      aliasNames: others.filter(alias => !isLocode(alias)),
       parentLocode: parent || null,
       rank: Number(rank),
       trades: tradeSchema.options.filter(trade => trades.includes(trade[0])),

@@ -1,12 +1,11 @@
 import Flatbush from 'flatbush';
 import { distanceNm, type LatLon } from '../../../domain/geo';
 import type { Port } from '../../../domain/ports/port';
+import { normalCode } from './codes';
 import { boxAround } from './outline';
 import { createPortSearch } from './search';
 
 const HALF_THE_WORLD_NM = 10_810;
-
-export const normalCode = (code: string): string => code.replace(/[\s-]/g, '').toUpperCase();
 
 /** A fixed set of ports, largest first, to be looked up by code, name or place. */
 export class PortCatalogue {

@@ -1,13 +1,14 @@
 import type { LatLon } from '../../../domain/geo';
-import type { Port } from '../../../domain/ports/port';
+import { MINOR_RANK, type Port } from '../../../domain/ports/port';
 import type { Db } from '../../core/database';
 import { notFound } from '../../core/errors';
 import type { Core } from '../../core/services';
-import { type Area, PortWaters } from './waters';
+import type { Area } from './area';
 import { builtIn, minorPort } from './builtIn';
 import { PortCatalogue } from './catalogue';
 import { type ImportedPort, listAreas, listImportedPorts, type StoredArea } from './queries';
 import { openShore, type Shore } from './shore';
+import { PortWaters } from './waters';
 
 /** The signal that ports or their areas have changed in the database. */
 export const PORTS_CHANGED = 'ports';
@@ -27,6 +28,8 @@ export interface PortDirectory {
   /** By name or code, best match first. */
   search(text: string): Port[];
   nearest(point: LatLon, count: number, accept?: (port: Port) => boolean): Port[];
+  /** Nearest first. */
+  within(point: LatLon, nm: number): Port[];
   /** The same object until the ports or their areas change. */
   areas(): PortWaters;
 }
@@ -45,6 +48,7 @@ function withImported(ports: Port[], imported: ImportedPort[]): Port[] {
     const port = known ?? { ...minorPort(entry.locode, entry.name, entry), ...entry };
     merged.set(port.locode, {
       ...port,
+      ...(port.rank === MINOR_RANK && { lat: entry.lat, lon: entry.lon }),
       aliasCodes: [...new Set([...port.aliasCodes, ...entry.aliasCodes])],
       aliasNames: [...new Set([...port.aliasNames, ...entry.aliasNames])],
     });
@@ -53,10 +57,17 @@ function withImported(ports: Port[], imported: ImportedPort[]): Port[] {
 }
 
 function areasOf(catalogue: PortCatalogue, stored: StoredArea[]): Area[] {
-  const listedPoints = catalogue.ports.map(({ locode, lat, lon, parentLocode, rank }) => {
-    const radiusNm = parentLocode ? TERMINAL_RADIUS_NM : RADIUS_NM[rank - 1];
-    return { locode, name: null, lat, lon, radiusNm, kind: 'mixed' as const };
+  // A port that an import moved keeps its built-in waters too.
+  const moved = builtIn().ports.filter(port => {
+    const now = catalogue.find(port.locode);
+    return now?.lat !== port.lat || now.lon !== port.lon;
   });
+  const listedPoints = [...catalogue.ports, ...moved].map(
+    ({ locode, lat, lon, parentLocode, rank }) => {
+      const radiusNm = parentLocode ? TERMINAL_RADIUS_NM : RADIUS_NM[rank - 1];
+      return { locode, lat, lon, radiusNm, kind: 'mixed' as const };
+    },
+  );
   const circles = [...listedPoints, ...builtIn().centres].map(circle => ({
     ...circle,
     source: 'approximate' as const,
@@ -80,6 +91,7 @@ export function createDirectory(
     find: code => catalogue.find(code),
     search: text => catalogue.search(text),
     nearest: (point, count, accept) => catalogue.nearest(point, count, accept),
+    within: (point, nm) => catalogue.within(point, nm),
     areas: () => areas,
   };
 }
@@ -108,6 +120,7 @@ export async function openPorts({ db, settings, signals }: Core): Promise<PortDi
     find: code => current.find(code),
     search: text => current.search(text),
     nearest: (point, count, accept) => current.nearest(point, count, accept),
+    within: (point, nm) => current.within(point, nm),
     areas: () => current.areas(),
   };
 }

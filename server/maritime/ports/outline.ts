@@ -1,9 +1,19 @@
 import type { MultiPolygon, Position } from 'geojson';
+import { type Geom, union } from 'polyclip-ts';
 import { type LatLon, RADIANS, travel, wrapDegrees } from '../../../domain/geo';
+import { boundsOf } from '../../core/geodata/rings';
 
 export type Box = [west: number, south: number, east: number, north: number];
+export type Polygons = MultiPolygon['coordinates'];
 
-const CIRCLE_POINTS = 36;
+const CIRCLE_POINTS = 48;
+
+/** The same meridian, written on a place's side of 180°. */
+export const lonNear = (lon: number, place: LatLon): number =>
+  Math.abs(lon - place.lon) <= 180 ? lon : place.lon + wrapDegrees(lon - place.lon);
+
+/** To about ten metres. */
+export const rounded = (degrees: number): number => Math.round(degrees * 1e4) / 1e4;
 
 /** The box that reaches `nm` from a point. Near 180° it runs past that longitude. */
 export function boxAround({ lat, lon }: LatLon, nm: number): Box {
@@ -13,38 +23,24 @@ export function boxAround({ lat, lon }: LatLon, nm: number): Box {
 }
 
 export function boxOf(points: Position[]): Box {
-  const box: Box = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const [lon, lat] of points) {
-    box[0] = Math.min(box[0], lon);
-    box[1] = Math.min(box[1], lat);
-    box[2] = Math.max(box[2], lon);
-    box[3] = Math.max(box[3], lat);
-  }
-  return box;
+  const { west, south, east, north } = boundsOf(points);
+  return [west, south, east, north];
 }
 
-/** On a flat chart around the point, which is exact enough within a port. */
-export function distanceToEdgeNm(point: LatLon, from: Position, to: Position): number {
-  const shrink = Math.cos(point.lat * RADIANS);
-  const x = wrapDegrees(from[0] - point.lon) * shrink;
-  const y = from[1] - point.lat;
-  const dx = wrapDegrees(to[0] - from[0]) * shrink;
-  const dy = to[1] - from[1];
-  const along = Math.min(1, Math.max(0, -(x * dx + y * dy) / (dx * dx + dy * dy || 1)));
-  return 60 * Math.sqrt((x + along * dx) ** 2 + (y + along * dy) ** 2);
-}
-
-export const isNearOutline = ({ coordinates }: MultiPolygon, point: LatLon, nm: number): boolean =>
-  coordinates.some(rings =>
-    rings.some(ring =>
-      ring.some((to, index) => index > 0 && distanceToEdgeNm(point, ring[index - 1], to) <= nm),
-    ),
-  );
-
-export function circleRing(centre: LatLon, radiusNm: number): Position[] {
-  const rounded = (degrees: number) => Math.round(degrees * 1e4) / 1e4;
-  return Array.from({ length: CIRCLE_POINTS + 1 }, (_, step) => {
+export const circleRing = (centre: LatLon, radiusNm: number): Position[] =>
+  Array.from({ length: CIRCLE_POINTS + 1 }, (_, step) => {
     const { lat, lon } = travel(centre, (-360 * (step % CIRCLE_POINTS)) / CIRCLE_POINTS, radiusNm);
-    return [rounded(centre.lon + wrapDegrees(lon - centre.lon)), rounded(lat)];
+    return [rounded(lonNear(lon, centre)), rounded(lat)];
   });
-}
+
+export const multiPolygon = (coordinates: Polygons): MultiPolygon => ({
+  type: 'MultiPolygon',
+  coordinates,
+});
+
+export const mapPoints = (polygons: Polygons, move: (point: Position) => Position): Polygons =>
+  polygons.map(rings => rings.map(ring => ring.map(move)));
+
+/** Joins polygons that touch or overlap. */
+export const mergePolygons = (polygons: Polygons): Polygons =>
+  polygons.length > 1 ? union(polygons as Geom) : polygons;

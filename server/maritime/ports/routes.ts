@@ -6,13 +6,15 @@ import type { Feature } from '../../core/services';
 import type { Services } from '../services';
 import { describePort } from './describe';
 import { requirePort } from './directory';
+import { learningJob } from './learning';
 import { slicePage } from './paging';
 
 export const portParamsSchema = z.object({
   locode: z.string().describe("Any of the port's codes"),
 });
 
-export function portsFeature({ ports }: Services): Feature {
+export function portsFeature(services: Services): Feature {
+  const { ports } = services;
   const routes = [
     route(
       'GET /ports/search',
@@ -36,5 +38,5 @@ export function portsFeature({ ports }: Services): Feature {
       ({ params }) => describePort(ports, requirePort(ports, params.locode)),
     ),
   ];
-  return { routes };
+  return { routes, jobs: [learningJob(services)] };
 }

@@ -1,0 +1,86 @@
+import { distanceNm } from '../../../domain/geo';
+import {
+  type Arrival,
+  type Expected,
+  type ExpectedQuery,
+  type Reach,
+  REACH_SPEED_KN,
+  type ReachQuery,
+} from '../../../domain/ports/arrivals';
+import { type Port, trafficLocode } from '../../../domain/ports/port';
+import { HOUR, isoTime, isoTimeOrNull } from '../../../domain/time';
+import { invalid } from '../../core/errors';
+import { sortShips } from '../calls/sorting';
+import { slicePage } from '../ports/paging';
+import type { Services } from '../services';
+import type { LiveVessel } from '../tracking/liveVessel';
+import { describeVessel, isStale } from '../vessels/describe';
+import { selectVessels } from '../vessels/select';
+import { loadConditionOf } from '../voyage/load';
+import { voyagesOf } from '../voyage/voyages';
+
+interface Approach {
+  vessel: LiveVessel;
+  distanceNm: number;
+  etaAt: number;
+}
+
+const SORT_VALUES = {
+  distanceNm: (approach: Approach) => approach.distanceNm,
+  etaUtc: (approach: Approach) => approach.etaAt,
+};
+
+const inOrder = <Found extends Approach>(found: Found[], { sort, order }: ExpectedQuery) =>
+  sortShips<Found, keyof typeof SORT_VALUES>(found, SORT_VALUES, sort ?? 'etaUtc', order);
+
+const describeArrival = (approach: Approach, now: number): Arrival => ({
+  vessel: describeVessel(approach.vessel, now),
+  distanceNm: Math.round(10 * approach.distanceNm) / 10,
+  etaUtc: isoTime(approach.etaAt),
+  loadCondition: loadConditionOf(approach.vessel),
+});
+
+/** The ships bound for a port. */
+export function findExpected(services: Services, port: Port, query: ExpectedQuery): Expected {
+  const bound = inOrder(voyagesOf(services).boundFor(trafficLocode(port)), query);
+  const page = slicePage(bound, query.cursor, approach => ({
+    ...describeArrival(approach, services.now()),
+    predicted: approach.predicted,
+    // The ETA that she sends belongs to the destination that she sends.
+    reportedEta: approach.predicted ? null : isoTimeOrNull(approach.vessel.reportedEta),
+  }));
+  return { ...page, total: bound.length };
+}
+
+/** The ships that could be at a port in time if they set out now, wherever they are bound. */
+export async function findReach(
+  services: Services,
+  teamId: string | undefined,
+  port: Port,
+  query: ReachQuery,
+): Promise<Reach> {
+  const now = services.now();
+  const speedKn = query.speedKn ?? REACH_SPEED_KN;
+  const rangeNm = (speedKn * (Date.parse(query.by) - now)) / HOUR;
+  if (rangeNm <= 0) throw invalid('Choose a time that is still to come');
+
+  const { vessels, hidden } = await selectVessels(services, teamId, query);
+  const field = services.router.fieldTo(port, query.avoid);
+  const found: Approach[] = [];
+  for (const vessel of vessels) {
+    const { fix, particulars, draughtM } = vessel;
+    if (!fix || isStale(fix, now) || distanceNm(fix, port) > rangeNm) continue;
+    const ship = { loaM: particulars.loaM, beamM: particulars.beamM, draughtM };
+    const bySea = field.distanceFrom(fix, ship);
+    if (bySea === null || bySea > rangeNm) continue;
+    found.push({ vessel, distanceNm: bySea, etaAt: now + (bySea / speedKn) * HOUR });
+  }
+
+  const sorted = inOrder(found, query);
+  return {
+    ...slicePage(sorted, query.cursor, approach => describeArrival(approach, now)),
+    total: sorted.length,
+    hidden,
+    vesselIds: query.ids ? sorted.map(({ vessel }) => vessel.id) : undefined,
+  };
+}

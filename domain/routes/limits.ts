@@ -35,6 +35,8 @@ const LIMITS: Partial<Record<PassageId, (ship: ShipSize) => Limits>> = {
   torres: () => ({ draughtM: 12.2 }),
   sound: () => ({ draughtM: 7.7 }),
   'great-belt': () => ({ draughtM: 15.4 }),
+  'little-belt': () => ({ loaM: 150, draughtM: 10 }),
+  canso: () => ({ loaM: 224, beamM: 23.2, draughtM: 8.5 }),
   'st-lawrence': () => ({ loaM: 225.5, beamM: 24, draughtM: 8.1 }),
   'volga-don': () => ({ loaM: 141, beamM: 17, draughtM: 3.6 }),
 };

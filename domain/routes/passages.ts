@@ -4,7 +4,7 @@ import * as z from 'zod';
 export const PASSAGE_NAMES = {
   suez: 'Suez Canal',
   panama: 'Panama Canal',
-  'good-hope': 'Cape of Good Hope',
+  'cape-of-good-hope': 'Cape of Good Hope',
   magellan: 'Magellan Strait',
   'cape-horn': 'Cape Horn',
   'northern-sea-route': 'Northern Sea Route',
@@ -17,6 +17,8 @@ export const PASSAGE_NAMES = {
   torres: 'Torres Strait',
   sound: 'The Sound',
   'great-belt': 'Great Belt',
+  'little-belt': 'Little Belt',
+  canso: 'Canso Canal',
   skagen: 'Skagen',
   hormuz: 'Strait of Hormuz',
   bosporus: 'Bosporus',
@@ -35,6 +37,16 @@ export const CLOSED_BY_DEFAULT: readonly PassageId[] = [
   'northern-sea-route',
   'northwest-passage',
   'corinth',
+];
+
+/** These charge dues. */
+export const CANALS: readonly PassageId[] = [
+  'suez',
+  'panama',
+  'kiel',
+  'corinth',
+  'st-lawrence',
+  'volga-don',
 ];
 
 export const passageIdSchema = z.enum(PASSAGE_IDS, {

@@ -35,7 +35,7 @@ const WORTH_A_DETOUR: Partial<Record<PassageId, number>> = {
   corinth: CANAL,
   'northern-sea-route': CANAL,
   'northwest-passage': CANAL,
-  'good-hope': STRAIT,
+  'cape-of-good-hope': STRAIT,
   magellan: STRAIT,
   'cape-horn': STRAIT,
   malacca: STRAIT,
@@ -43,6 +43,8 @@ const WORTH_A_DETOUR: Partial<Record<PassageId, number>> = {
   torres: STRAIT,
   sound: STRAIT,
   'great-belt': STRAIT,
+  'little-belt': CANAL,
+  canso: CANAL,
   dover: 1.1,
   'cape-leeuwin': 1.1,
 };

@@ -12,6 +12,8 @@ export const MOST_INLAND_NM = 30;
 
 /** Ways out that cost this much more than the best are kept, for harbours with two entrances. */
 const SPARE_COST = 8;
+/** Closer in than this, what a ship can see depends on the shape of her bay. */
+const CLEAR_VIEW_NM = 2;
 const ENOUGH_IN_SIGHT = 3;
 const HARBOUR_SIZE_NM = 25;
 
@@ -61,7 +63,7 @@ export function createApproaches(graph: SeaGraph, lookout: Lookout): Approaches 
     }));
 
   function approach(point: Point): Approach {
-    const links = clearanceNm(graph, point) < 0 ? [] : linksInSight(point);
+    const links = clearanceNm(graph, point) < CLEAR_VIEW_NM ? [] : linksInSight(point);
     if (links.length < ENOUGH_IN_SIGHT) links.push(...waysOut(point, SPARE_COST));
     return { point, links };
   }

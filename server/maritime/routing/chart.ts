@@ -49,7 +49,7 @@ export const centreOf = (x: number, y: number): LatLon => ({
 export const pixelWidthNm = (y: number): number =>
   PIXEL_HEIGHT_NM * Math.cos(centreOf(0, y).lat * RADIANS);
 
-export const pixelNumber = (x: number, y: number): number => y * WIDTH + wrapX(x);
+export const pixelNumber = (x: number, y: number): number => (y * WIDTH + wrapX(x)) | 0;
 
 export const pixelOf = ({ lat, lon }: LatLon): number =>
   pixelNumber(Math.floor(xOf(lon)), Math.floor(yOf(lat)));

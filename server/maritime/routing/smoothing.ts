@@ -12,8 +12,7 @@ export interface Leg {
 type Sail = (from: Point, to: Point) => Leg;
 
 const ROUNDS = 2;
-/** How far back along its two legs a corner is cut, boldest first. */
-const CUTS = [1 / 2, 1 / 5, 1 / 16];
+const LEAST_CUT_NM = 1;
 /** A waypoint has to save this much to be worth a turn. */
 const TURN_COST = 0.1;
 
@@ -42,17 +41,28 @@ function pullTaut(legs: Leg[], sail: Sail, needed = new Map<Leg, Leg>()): Leg[] 
   return pulled.length < legs.length ? pullTaut(pulled, sail, needed) : pulled;
 }
 
+/** What remains of a leg once the stretch `gone` is cut from it. */
+const remainder = (leg: Leg, gone: Leg, from: Point, to: Point): Leg => ({
+  from,
+  to,
+  cost: Math.max(leg.cost - gone.cost, arcNm(from, to)),
+});
+
 function cutCorner(into: Leg, outOf: Leg, sail: Sail): Leg[] {
   const corner = into.to;
-  const toBeat = into.cost + outOf.cost - 2 * TURN_COST;
-  const bend = arcNm(into.from, corner) + arcNm(corner, outOf.to) - arcNm(into.from, outOf.to);
-  for (const share of CUTS) {
-    if (bend * share < 2 * TURN_COST) break;
-    const cut = sail(along(corner, into.from, share), along(corner, outOf.to, share));
+  const milesIn = arcNm(into.from, corner);
+  const milesOut = arcNm(corner, outOf.to);
+  for (let back = Math.min(milesIn, milesOut) * 2; back > LEAST_CUT_NM; back /= 3) {
+    const from = along(corner, into.from, Math.min(0.5, back / milesIn));
+    const to = along(corner, outOf.to, Math.min(0.5, back / milesOut));
+    if (arcNm(from, corner) + arcNm(corner, to) - arcNm(from, to) < 2 * TURN_COST) break;
+    const cut = sail(from, to);
     if (cut.cost === Infinity) continue;
-    const before = sail(into.from, cut.from);
-    const after = sail(cut.to, outOf.to);
-    if (before.cost + cut.cost + after.cost < toBeat) return [before, cut, after];
+    const before = sail(from, corner);
+    const after = sail(corner, to);
+    const saving = before.cost + after.cost - cut.cost;
+    if (saving < 2 * TURN_COST || saving === Infinity) continue;
+    return [remainder(into, before, into.from, from), cut, remainder(outOf, after, to, outOf.to)];
   }
   return [into, outOf];
 }

@@ -15,7 +15,7 @@ import { placeNodes } from './nodes';
 import { paintChart } from './paint';
 
 /** Raise this with any change to the code that builds the graph, so that caches are rebuilt. */
-const METHOD = 1;
+const METHOD = 2;
 
 /** All that the graph depends on. */
 export const graphInputs = (): unknown => [

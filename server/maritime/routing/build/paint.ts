@@ -58,7 +58,7 @@ function brushesFor({ coarseLand, fineSeas, shoals, lakes, fairways }: Geography
   return [
     ...shoals.map(shoal => fill(runsInside([toRing(shoal)]), SHALLOWS)),
     fill(runsInside(coarseLand), SHALLOWS),
-    stroke([...coarseLand, ...shoals.map(toRing)], () => SHALLOWS),
+    stroke(shoals.map(toRing), () => SHALLOWS),
     fill(runsOutside(fineSeas), LAND),
     stroke(fineSeas.flatMap(withoutSeam), value => (value <= LAND ? BANK : SHORE)),
     ...lakes.map(lake => fill(runsInside([toRing(lake)]), OFFING)),

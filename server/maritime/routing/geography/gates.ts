@@ -7,7 +7,7 @@ import type { PassageId } from '../../../../domain/routes/passages';
 export const GATES: Record<PassageId, string> = {
   suez: '30.75 32, 30.75 32.7',
   panama: '8.93 -79.8, 9.18 -79.5',
-  'good-hope': '-34.5 20.01, -80 20.01',
+  'cape-of-good-hope': '-34.5 20.01, -80 20.01',
   magellan: '-52.3 -69.75, -52.85 -69.35',
   'cape-horn': '-54.6 -67.27, -80 -67.27',
   'northern-sea-route': '76.5 104.01, 89 104.01',
@@ -20,6 +20,8 @@ export const GATES: Record<PassageId, string> = {
   torres: '-11 142.45, -9 142.45',
   sound: '55.66 12.4, 55.6 12.62, 55.54 13.05',
   'great-belt': '55.28 10.6, 55.36 11.3',
+  'little-belt': '55.58 9.64, 55.45 9.88',
+  canso: '45.55 -61.55, 45.75 -61.28',
   skagen: '57.55 10.3, 57.73 10.57, 58.05 12',
   hormuz: '25.8 56.15, 26.35 56.4, 26.9 57.3',
   bosporus: '41.15 28.9, 41.12 29.25',

@@ -19,11 +19,11 @@ export function MapHome() {
 }
 
 function useSubjectOf({ name, params }: Route<string>): Subject | undefined {
-  const { id, locode } = (params ?? {}) as Record<string, string>;
+  const { id, locode, full } = (params ?? {}) as Record<string, string>;
   return useMemo(() => {
     if (name === 'Vessel') return { subjectType: 'vessel', subjectId: id };
-    if (name === 'Port') return { subjectType: 'port', subjectId: locode };
-  }, [name, id, locode]);
+    if (name === 'Port' && !full) return { subjectType: 'port', subjectId: locode };
+  }, [name, id, locode, full]);
 }
 
 interface Props {

@@ -1,4 +1,5 @@
-import { ScrollView } from 'react-native';
+import { useRef } from 'react';
+import { type LayoutChangeEvent, ScrollView, useWindowDimensions } from 'react-native';
 import { formatNumber } from '../../../domain/text';
 import { radius, space, themedStyles, TOUCH_TARGET, usePalette, useWide } from '../../styles';
 import { Column, Inline } from './Flex';
@@ -11,9 +12,10 @@ interface ChipProps {
   chosen: boolean;
   onPress(): void;
   role?: 'checkbox' | 'radio' | 'tab';
+  onLayout?(event: LayoutChangeEvent): void;
 }
 
-export function Chip({ label, count, chosen, onPress, role = 'checkbox' }: ChipProps) {
+export function Chip({ label, count, chosen, onPress, role = 'checkbox', onLayout }: ChipProps) {
   const styles = useStyles();
   const palette = usePalette();
   const state = role === 'tab' ? { 'aria-selected': chosen } : { 'aria-checked': chosen };
@@ -21,6 +23,7 @@ export function Chip({ label, count, chosen, onPress, role = 'checkbox' }: ChipP
     <Touch
       role={role}
       {...state}
+      onLayout={onLayout}
       onPress={() => onPress()}
       style={[styles.chip, chosen && styles.chosen]}
     >
@@ -44,7 +47,11 @@ interface GroupProps<Value> {
   onChange(value: Value): void;
 }
 
-function chipsFor<Value>({ choices, value, onChange }: GroupProps<Value>, role: 'radio' | 'tab') {
+function chipsFor<Value>(
+  { choices, value, onChange }: GroupProps<Value>,
+  role: 'radio' | 'tab',
+  onChosenLayout?: ChipProps['onLayout'],
+) {
   return choices.map(choice => (
     <Chip
       key={String(choice.value)}
@@ -53,6 +60,7 @@ function chipsFor<Value>({ choices, value, onChange }: GroupProps<Value>, role: 
       count={choice.count}
       chosen={choice.value === value}
       onPress={() => onChange(choice.value)}
+      onLayout={choice.value === value ? onChosenLayout : undefined}
     />
   ));
 }
@@ -73,14 +81,24 @@ export function ChoiceChips<Value>(props: GroupProps<Value>) {
 export function TabChips<Value>(props: GroupProps<Value>) {
   const styles = useStyles();
   const wide = useWide();
+  const strip = useRef<ScrollView>(null);
+  const room = useWindowDimensions().width - 2 * space.gutter;
+
+  // A link can open a tab that lies beyond the edge.
+  function bringIntoView({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (layout.x + layout.width <= room) return;
+    strip.current?.scrollTo({ x: layout.x - (room - layout.width) / 2, animated: false });
+  }
+
   const tabs = (
     <Inline wrap={wide} role="tablist" aria-label={props.label}>
-      {chipsFor(props, 'tab')}
+      {chipsFor(props, 'tab', bringIntoView)}
     </Inline>
   );
   if (wide) return tabs;
   return (
     <ScrollView
+      ref={strip}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

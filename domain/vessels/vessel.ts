@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { timeSchema } from '../input';
+import { countryName } from '../ports/countries';
 import { HOUR } from '../time';
 import { type LoadCondition, vesselStateSchema } from '../voyage/state';
 
@@ -71,3 +72,9 @@ export function vesselNumber({ imo, mmsi }: Pick<Vessel, 'imo' | 'mmsi'>): strin
 /** A ship may be heard long before she sends her name. */
 export const vesselTitle = (vessel: Pick<Vessel, 'name' | 'imo' | 'mmsi'>): string =>
   vessel.name ?? vesselNumber(vessel) ?? 'Unnamed vessel';
+
+/** "IMO 9632820 · MMSI 229474000 · Malta". */
+export const vesselIdentity = ({ imo, mmsi, flag }: Vessel): string =>
+  [imo && `IMO ${imo}`, mmsi && `MMSI ${formatMmsi(mmsi)}`, flag && countryName(flag)]
+    .filter(Boolean)
+    .join(' · ');

@@ -1,17 +1,20 @@
 import { idParamsSchema } from '../../../domain/input';
 import { listOrderSchema } from '../../../domain/lists';
 import { vesselSearchSchema } from '../../../domain/vessels/search';
+import { vesselParamsSchema, vesselTitle } from '../../../domain/vessels/vessel';
 import { type Route, route } from '../../core/http/route';
 import { sendCsv } from '../../core/tables';
 import { inTurns } from '../../core/tables/turns';
+import { describeTrack, trackWindowSchema } from '../../maritime/history/describe';
 import type { Services } from '../../maritime/services';
+import { describeVessel, requireVessel } from '../../maritime/vessels/describe';
 import { inOrder } from '../../maritime/vessels/order';
 import { selectSlots } from '../../maritime/vessels/select';
 import { listFields } from '../fields/queries';
 import { orderedIds } from '../lists/itemPages';
 import { itemDescriber } from '../lists/items';
 import { requireList } from '../lists/lists';
-import { itemColumns } from './csvColumns';
+import { itemColumns, TRACK_COLUMNS } from './csvColumns';
 
 const gives = 'text/csv';
 
@@ -55,6 +58,22 @@ export function exportRoutes(services: Services): Route[] {
         const found = inOrder(services.vesselIndex, selection, { sort, order, now: now() });
         const rows = inTurns(found, ({ vessel }) => describe(vessel.id, NO_FORECAST));
         await sendCsv(response, 'Vessels', itemColumns('vessel', fields, NO_FORECAST), rows);
+      },
+    ),
+
+    route(
+      'GET /vessels/:imo/track.csv',
+      {
+        summary: "A vessel's track as a table",
+        access: 'user',
+        params: vesselParamsSchema,
+        query: trackWindowSchema,
+        gives,
+      },
+      async ({ params, query, response }) => {
+        const vessel = requireVessel(services.fleet, params.imo);
+        const name = `${vesselTitle(describeVessel(vessel, now()))} track`;
+        await sendCsv(response, name, TRACK_COLUMNS, await describeTrack(services, vessel, query));
       },
     ),
   ];

@@ -1,10 +1,10 @@
 import { type ReactNode, useMemo } from 'react';
-import { countryName } from '../../../domain/ports/countries';
 import type { NamedSubject } from '../../../domain/subjects';
 import { SECOND } from '../../../domain/time';
 import { segmentColour, segmentLabel } from '../../../domain/vessels/segments';
-import { formatMmsi, type VesselDetail, vesselTitle } from '../../../domain/vessels/vessel';
+import { type VesselDetail, vesselIdentity, vesselTitle } from '../../../domain/vessels/vessel';
 import { Inline, Pill, TabChips, Waiting } from '../../components/common';
+import { TeamPerformanceCard } from '../../components/costs/TeamPerformanceCard';
 import { SubjectFields } from '../../components/fields/SubjectFields';
 import { SubjectNotes } from '../../components/notes/SubjectNotes';
 import { VesselCalls } from '../../components/ports/VesselCalls';
@@ -37,6 +37,7 @@ function Overview({ vessel, subject }: PanelProps) {
       <VoyageCard vessel={vessel} />
       <SubjectFields subject={subject} />
       <ParticularsCard vessel={vessel} />
+      <TeamPerformanceCard vessel={vessel} />
     </>
   );
 }
@@ -49,11 +50,6 @@ const TABS: { value: string; label: string; Panel(props: PanelProps): ReactNode 
   { value: 'documents', label: 'Documents', Panel: SubjectDocuments },
   { value: 'contacts', label: 'Contacts', Panel: SubjectContacts },
 ];
-
-const identityOf = ({ imo, mmsi, flag }: VesselDetail) =>
-  [imo && `IMO ${imo}`, mmsi && `MMSI ${formatMmsi(mmsi)}`, flag && countryName(flag)]
-    .filter(Boolean)
-    .join(' · ');
 
 function OpenVessel({ vessel }: { vessel: VesselDetail }) {
   const navigation = useScreenNavigation<'Vessel'>();
@@ -75,7 +71,7 @@ function OpenVessel({ vessel }: { vessel: VesselDetail }) {
     };
 
   return (
-    <Screen title={title} subtitle={identityOf(vessel)} actions={[mapAction]}>
+    <Screen title={title} subtitle={vesselIdentity(vessel)} actions={[mapAction]}>
       <Inline wrap>
         <Pill dot={segmentColour(vessel.segment)} label={segmentLabel(vessel)} />
         <StatusPill position={vessel.position} />

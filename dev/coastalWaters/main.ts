@@ -44,9 +44,10 @@ const shapes: Record<string, Geom> = {
       -13.5,40.52667 -13.5,40 -10.6,40`),
     watersOf(['Mozambique', 'Tanzania']),
   ),
-  'Guyana offshore': difference(watersOf(['Guyana'], 200), [
-    ...trace(({ country }) => ['Guyana', 'Venezuela', 'Suriname', 'Brazil'].includes(country)),
-  ] as Geom),
+  'Guyana offshore': difference(
+    watersOf(['Guyana'], 200),
+    watersOf(['Guyana', 'Venezuela', 'Suriname', 'Brazil']),
+  ),
   Ukraine: watersOf(['Ukraine'], 1),
   'Southern Belarus': intersection(within('51,23 52.5,23 52.5,33 51,33'), watersOf(['Belarus'])),
   Greenland: watersOf(['Greenland']),

@@ -1,17 +1,10 @@
 import { contours } from 'd3-contour';
-import type { FeatureCollection, Position } from 'geojson';
-import { readFileSync } from 'node:fs';
+import type { Position } from 'geojson';
 import simplify from 'simplify-js';
-import { feature } from 'topojson-client';
-import type { Topology } from 'topojson-specification';
 import { RADIANS, wrapDegrees } from '../../domain/geo';
 import { AreaIndex } from '../../server/core/geodata/areaIndex';
-import {
-  type AreaGeometry,
-  type Bounds,
-  boundsOf,
-  flattenArea,
-} from '../../server/core/geodata/rings';
+import { type Bounds, boundsOf, flattenArea } from '../../server/core/geodata/rings';
+import { readAtlas } from '../../server/maritime/layers/inland';
 
 /** A country's mainland, or one of its islands. */
 export interface Land extends Bounds {
@@ -25,21 +18,9 @@ interface Grid extends Bounds {
   rows: number;
 }
 
-function readLands(): Land[] {
-  const atlas: Topology = JSON.parse(
-    readFileSync('node_modules/world-atlas/countries-10m.json', 'utf8'),
-  );
-  const countries = feature(atlas, atlas.objects.countries) as FeatureCollection<AreaGeometry>;
-  return countries.features.flatMap(({ geometry, properties }) =>
-    flattenArea(geometry).map(rings => ({
-      country: properties?.name,
-      rings,
-      ...boundsOf(rings[0]),
-    })),
-  );
-}
-
-const LANDS = readLands();
+const LANDS: Land[] = readAtlas('countries-10m').flatMap(({ geometry, properties }) =>
+  flattenArea(geometry).map(rings => ({ country: properties?.name, rings, ...boundsOf(rings[0]) })),
+);
 
 function gridAround(lands: Land[], reachNm: number, step: number): Grid {
   const middle = (lands[0].west + lands[0].east) / 2;

@@ -15,7 +15,10 @@ const LOWS = [
 
 function windAt(lat: number, lon: number) {
   // Trade winds near the equator, and westerlies beyond 30°.
-  let east = -14 * Math.sin(6 * Math.abs(lat) * RADIANS) - 2;
+  let east =
+    -(13 + 4 * Math.sin((4 * lon + lat) * RADIANS)) *
+    Math.sin(6 * Math.abs(lat) * RADIANS) *
+    Math.cos(lat * RADIANS);
   let north = -6 * Math.sin(6 * lat * RADIANS) + 4 * Math.sin((3 * lon + 2 * lat) * RADIANS);
   for (const [centreLat, centreLon, strongest, radius] of LOWS) {
     const x = (wrapDegrees(lon - centreLon) * Math.cos(lat * RADIANS)) / radius;
@@ -31,7 +34,7 @@ function windAt(lat: number, lon: number) {
 export function sampleWeather(now: number): string {
   const time = isoTime(Math.floor(now / HOUR) * HOUR);
   const lines = ['time,lat,lon,u (kn),v (kn),wave height (m)'];
-  for (let lat = -66; lat <= 76; lat += 2) {
+  for (let lat = -78; lat <= 84; lat += 2) {
     for (let lon = -180; lon < 180; lon += 2) {
       const wind = windAt(lat, lon);
       const waves = 0.9 + Math.hypot(...wind) ** 1.6 / 70;

@@ -58,8 +58,8 @@ export class Layer {
     };
   }
 
-  constraintsAt(query: ConstraintQuery, now: number): Constraint[] {
-    const { grid, elsewhere } = this.data;
+  constraintsAt(query: ConstraintQuery, now: number, farInland: boolean): Constraint[] {
+    const { grid } = this.data;
     const provenance = this.provenance(now);
     if (grid) {
       const constraintText = describeWeather(grid, query, now);
@@ -67,8 +67,7 @@ export class Layer {
       return constraintText ? [{ ...provenance, ...about, constraintText }] : [];
     }
 
-    const zones = [...new Set([...this.index.at(query), ...this.markedNear(query)])];
-    return (zones.length === 0 && elsewhere ? [elsewhere] : zones).map(zone => {
+    return this.zonesAt(query, farInland).map(zone => {
       const { shade, status } = stateOn(zone, query.date ?? dayOf(now));
       return {
         ...provenance,
@@ -85,6 +84,12 @@ export class Layer {
     const { kind, data } = this;
     const { source, edition, updatedAt } = data;
     return { kind, source, edition, updatedAt, outdated: isOutdated(kind, updatedAt, now) };
+  }
+
+  private zonesAt(query: ConstraintQuery, farInland: boolean): Omit<Zone, 'geometry'>[] {
+    const zones = [...new Set([...this.index.at(query), ...this.markedNear(query)])];
+    if (farInland && !this.revision) return zones.filter(zone => zone.holdsLand);
+    return zones.length === 0 && this.data.elsewhere ? [this.data.elsewhere] : zones;
   }
 
   private markedNear({ radiusNm, ...point }: ConstraintQuery): Zone[] {

@@ -16,6 +16,7 @@ import { sendGzipped } from '../basemap/gzipped';
 import type { Services } from '../services';
 import { importUpload, UPLOAD } from '../sources/importStreams';
 import { layerImporter } from './importer';
+import { createInlandTest } from './inland';
 import { deleteLayer, LAYERS_CHANGED } from './queries';
 import { dayOf } from './zone';
 
@@ -40,6 +41,7 @@ const nothingLoaded = (kind: LayerKind): LayerStatus => ({
 
 export function layersFeature(services: Services): Feature {
   const { db, layers, now, rooms, signals } = services;
+  const isFarInland = createInlandTest(services.ports);
   const tiles = new LRUCache<string, Buffer>({
     max: 20_000,
     maxSize: 32 * 2 ** 20,
@@ -82,10 +84,12 @@ export function layersFeature(services: Services): Feature {
         query: constraintQuerySchema,
         answer: pageOf(constraintSchema),
       },
-      ({ query }) => ({
-        items: LAYER_KINDS.flatMap(kind => layers.get(kind)?.constraintsAt(query, now()) ?? []),
-        next: null,
-      }),
+      ({ query }) => {
+        const farInland = isFarInland(query);
+        const loaded = LAYER_KINDS.flatMap(kind => layers.get(kind) ?? []);
+        const items = loaded.flatMap(layer => layer.constraintsAt(query, now(), farInland));
+        return { items, next: null };
+      },
     ),
 
     route(

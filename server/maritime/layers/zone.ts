@@ -29,6 +29,8 @@ export interface Zone extends ZoneState {
   periods?: Period[];
   /** Says which part of the boundary is not the legal line. */
   approximate?: string;
+  /** Of a built-in zone: the land that it holds is really part of it. */
+  holdsLand?: boolean;
 }
 
 export interface LayerData {

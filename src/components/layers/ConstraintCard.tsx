@@ -32,7 +32,7 @@ function Entry({ constraint }: { constraint: Constraint }) {
       </Txt>
       {(!!ink || outdated) && (
         <Inline wrap>
-          {!!ink && <Swatch ink={ink} onDark round={kind === 'piracy'} />}
+          {!!ink && <Swatch ink={ink} onDark />}
           {!!ink && (
             <Txt variant="tag" colour={quietOnNight}>
               {legendOf(kind)[shade]}
@@ -100,6 +100,7 @@ export function ConstraintCard({ at, zoom, kinds, onClose }: Props) {
 
 const styles = StyleSheet.create({
   card: {
+    maxWidth: 440,
     borderWidth: 1,
     borderColor: fixedColours.nightRule,
     borderRadius: radius.map,

@@ -1,23 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 import { type LayerKind, legendOf } from '../../../domain/layers/kinds';
-import { type Ink, inksOf } from '../../map/zones/inks';
+import { fillOpacity, type Ink, inksOf, lineColour } from '../../map/zones/inks';
 import { radius, space, usePalette } from '../../styles';
 import { Icon, Inline, Txt } from '../common';
 
-interface SwatchProps {
-  ink: Ink;
-  onDark: boolean;
-  round?: boolean;
-}
-
-export function Swatch({ ink, onDark, round }: SwatchProps) {
-  const colour = onDark ? ink.dark : ink.light;
-  if (ink.arrow) return <Icon name="arrow-top-right" size={16} colour={colour} />;
-  const opacity = 1 - (1 - ink.fill) ** (ink.coats ?? 1);
+export function Swatch({ ink, onDark }: { ink: Ink; onDark: boolean }) {
+  const colour = lineColour(ink, onDark);
+  if (ink.shape === 'arrow') return <Icon name="arrow-top-right" size={16} colour={colour} />;
   const edge = { borderColor: colour, borderStyle: ink.dashed ? 'dashed' : 'solid' } as const;
+  const fill =
+    ink.shape === 'dot'
+      ? { backgroundColor: colour, opacity: ink.fill }
+      : {
+          backgroundColor: ink.pale,
+          opacity: 1 - (1 - fillOpacity(ink, onDark)) ** (ink.coats ?? 1),
+        };
   return (
-    <View style={[styles.swatch, round && styles.round, edge]}>
-      <View style={[StyleSheet.absoluteFill, { backgroundColor: colour, opacity }]} />
+    <View style={[styles.swatch, ink.shape === 'dot' && styles.round, edge]}>
+      <View style={[StyleSheet.absoluteFill, fill]} />
     </View>
   );
 }
@@ -29,7 +29,7 @@ export function Legend({ kind, shades }: { kind: LayerKind; shades: string[] }) 
     <Inline wrap style={styles.legend}>
       {entries.map(([shade, label]) => (
         <Inline key={shade} gap="xs">
-          <Swatch ink={inksOf(kind)[shade]} onDark={dark} round={kind === 'piracy'} />
+          <Swatch ink={inksOf(kind)[shade]} onDark={dark} />
           <Txt variant="caption">{label}</Txt>
         </Inline>
       ))}

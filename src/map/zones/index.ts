@@ -5,7 +5,7 @@ import type {
 } from '@maplibre/maplibre-gl-style-spec';
 import { LAYER_KINDS, LAYER_TILE_MAX_ZOOM, type LayerKind } from '../../../domain/layers/kinds';
 import type { LayerStatus } from '../../../domain/layers/layer';
-import { type Ink, inksOf } from './inks';
+import { fillOpacity, type Ink, inksOf, lineColour } from './inks';
 
 /** From the bottom up: the widest areas first. */
 const DRAWING_ORDER: LayerKind[] = [
@@ -69,8 +69,7 @@ function layersOf(kind: LayerKind, visible: boolean, dark: boolean): LayerSpecif
   const common = { source, 'source-layer': 'zones', layout };
   // Zones are closed by rough lines over land, which the land then hides.
   const atSea = { ...common, metadata: { underLand: true } };
-  const colour = byShade(kind, ink => (dark ? ink.dark : ink.light));
-  const opacity = byShade(kind, ink => ink.fill);
+  const colour = byShade(kind, ink => lineColour(ink, dark));
   const isDashed = byShade(kind, ink => !!ink.dashed);
   const stroke = { 'line-color': colour, 'line-width': growing(0.8, 2) };
 
@@ -80,7 +79,11 @@ function layersOf(kind: LayerKind, visible: boolean, dark: boolean): LayerSpecif
       id: `${source}-fill`,
       type: 'fill',
       filter: isA('Polygon'),
-      paint: { 'fill-color': colour, 'fill-opacity': opacity, 'fill-antialias': false },
+      paint: {
+        'fill-color': byShade(kind, ink => ink.pale),
+        'fill-opacity': byShade(kind, ink => fillOpacity(ink, dark)),
+        'fill-antialias': false,
+      },
     },
     {
       ...atSea,
@@ -103,7 +106,7 @@ function layersOf(kind: LayerKind, visible: boolean, dark: boolean): LayerSpecif
       filter: isA('Point'),
       paint: {
         'circle-color': colour,
-        'circle-opacity': kind === 'piracy' ? opacity : 0.85,
+        'circle-opacity': byShade(kind, ink => (ink.shape === 'dot' ? ink.fill : 0.85)),
         'circle-radius': kind === 'piracy' ? growing(3, 7) : growing(1.5, 4),
       },
     },
@@ -124,7 +127,7 @@ const windArrows = (visible: boolean, dark: boolean): LayerSpecification => ({
     'icon-allow-overlap': true,
     'icon-ignore-placement': true,
   },
-  paint: { 'icon-color': byShade('weather', ink => (dark ? ink.dark : ink.light)) },
+  paint: { 'icon-color': byShade('weather', ink => lineColour(ink, dark)) },
   metadata: { underLand: true },
 });
 

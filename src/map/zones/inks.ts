@@ -1,73 +1,77 @@
 import type { LayerKind, Shade } from '../../../domain/layers/kinds';
 
 export interface Ink {
-  /** On the light base map, and on the dark and satellite ones. */
-  light: string;
-  dark: string;
+  /** For lines on the light base map, and for everything on the dark and satellite ones. */
+  deep: string;
+  pale: string;
   /** The opacity of an area's fill, or of a dot. */
   fill: number;
   /** For what is not in force, or not yet there. */
   dashed?: boolean;
-  /** Drawn as an arrow, not as an area. */
-  arrow?: boolean;
+  shape?: 'arrow' | 'dot';
   /** Wave heights are nested, so this many fills lie on top of each other. */
   coats?: number;
 }
 
-const ink = (light: string, dark: string) => (fill: number, more?: Partial<Ink>) => ({
-  light,
-  dark,
-  fill,
-  ...more,
-});
-const green = ink('#1B7F3B', '#69DB8B');
-const red = ink('#C62828', '#FF7B72');
-const purple = ink('#7B1FA2', '#D59BF6');
-const teal = ink('#00707F', '#4DD0E1');
-const indigo = ink('#303F9F', '#8C9EFF');
-const blue = ink('#0277BD', '#81D4FA');
-const orange = ink('#E65100', '#FFB74D');
-const amber = ink('#F9A825', '#FFD54F');
-const slate = ink('#455A64', '#CFD8DC');
-const dashed = { dashed: true };
+const ink =
+  (deep: string, pale: string) =>
+  (fill: number, more?: Partial<Ink>): Ink => ({ deep, pale, fill, ...more });
 
-/** The WMO's colours for ice charts. */
-const ice = (colour: string) => ink(colour, colour)(0.65);
-const waves = (coats: number) => indigo(0.16, { coats });
+const green = ink('#1B7F3B', '#69DB8B');
+const red = ink('#C62828', '#FF8A80');
+const purple = ink('#7B1FA2', '#D59BF6');
+const teal = ink('#00707F', '#3CC4CF');
+const indigo = ink('#303F9F', '#7C8EF5');
+const blue = ink('#0277BD', '#40B4F5');
+const orange = ink('#E65100', '#FFB74D');
+const amber = ink('#B26A00', '#FFE082');
+const slate = ink('#455A64', '#B0BEC5');
+const dashed = { dashed: true };
+const arrow = { shape: 'arrow' } as const;
+const dot = { shape: 'dot' } as const;
+
+/** Softer shades of the WMO's colours for ice charts. */
+const ice = (colour: string) => ink(colour, colour)(0.5);
+const waves = (coats: number) => indigo(0.15, { coats });
 
 const INKS: { [Kind in LayerKind]: Record<Shade<Kind>, Ink> } = {
-  eca: { active: green(0.26), dormant: green(0.1, dashed) },
-  war: { active: red(0.26), dormant: red(0.06, dashed) },
-  inl: { active: purple(0.18), dormant: purple(0.05, dashed) },
+  eca: { active: green(0.3), dormant: green(0.1, dashed) },
+  war: { active: red(0.32), dormant: red(0.06, dashed) },
+  inl: { active: purple(0.2), dormant: purple(0.05, dashed) },
   polar: { active: teal(0.22), dormant: teal(0.06, dashed) },
   loadline: {
     winter: indigo(0.22),
-    winterIfSmall: blue(0.22),
+    winterIfSmall: blue(0.26),
     summer: slate(0, dashed),
     tropical: amber(0.28),
-    unknown: slate(0.15),
+    unknown: slate(0.2),
   },
-  eez: { active: slate(0.1) },
+  eez: { active: slate(0.2) },
   windfarm: {
-    active: teal(0.5),
-    building: orange(0.5),
-    planned: purple(0.15, dashed),
-    removed: slate(0.1, dashed),
-    unknown: slate(0.35),
+    active: teal(0.45),
+    building: orange(0.45),
+    planned: purple(0.2, dashed),
+    removed: slate(0.15, dashed),
+    unknown: slate(0.4),
   },
   ice: {
-    trace: ice('#6FA8F5'),
-    veryOpen: ice('#8CFFA0'),
-    open: ice('#FFFF00'),
-    close: ice('#FF7D07'),
-    veryClose: ice('#FF0000'),
-    unknown: ice('#969696'),
+    trace: ice('#7FB2F5'),
+    veryOpen: ice('#8FE3A0'),
+    open: ice('#F7E463'),
+    close: ice('#F7AE5C'),
+    veryClose: ice('#EE8578'),
+    unknown: ice('#A8ADB3'),
   },
-  piracy: { month: red(1), year: red(0.55), older: red(0.2), unknown: orange(0.3) },
+  piracy: {
+    month: red(1, dot),
+    year: red(0.55, dot),
+    older: red(0.2, dot),
+    unknown: orange(0.3, dot),
+  },
   weather: {
-    breeze: slate(1, { arrow: true }),
-    strong: orange(1, { arrow: true }),
-    gale: red(1, { arrow: true }),
+    breeze: slate(1, arrow),
+    strong: orange(1, arrow),
+    gale: red(1, arrow),
     waves2: waves(1),
     waves3: waves(2),
     waves4: waves(3),
@@ -77,3 +81,9 @@ const INKS: { [Kind in LayerKind]: Record<Shade<Kind>, Ink> } = {
 };
 
 export const inksOf = (kind: LayerKind): Record<string, Ink> => INKS[kind];
+
+export const lineColour = ({ deep, pale }: Ink, onDark: boolean): string => (onDark ? pale : deep);
+
+/** A pale fill must lie thicker to show on a light ground. */
+export const fillOpacity = ({ fill }: Ink, onDark: boolean): number =>
+  onDark ? fill : Math.min(1, 1.8 * fill);

@@ -14,7 +14,7 @@ const ALSO_COVERED: Partial<Record<(typeof LISTED_COUNTRIES)[number], string>> =
   Venezuela: ', and offshore installations anywhere in its economic zone',
 };
 
-type ListedArea = Pick<Zone, 'title' | 'text' | 'geometry' | 'approximate' | 'status'>;
+type ListedArea = Omit<Zone, 'id' | 'shade'>;
 
 const AREAS: ListedArea[] = [
   {
@@ -51,18 +51,21 @@ const AREAS: ListedArea[] = [
     title: 'Ukraine, inland waters',
     text: 'Covers all inland waters, with those of Crimea and other parts held by Russia.',
     approximate: 'The border is approximate.',
+    holdsLand: true,
     geometry: coastalWaters('Ukraine'),
   },
   {
     title: 'Belarus, inland waters',
     text: 'Covers inland waters south of 52°30′N.',
     approximate: 'The border is approximate.',
+    holdsLand: true,
     geometry: coastalWaters('Southern Belarus'),
   },
   ...LISTED_COUNTRIES.map(country => ({
     title: country,
     text: `Covers the country's ports and its waters out to 12 nm${ALSO_COVERED[country] ?? ''}.`,
     approximate: TRACED_FROM_COAST,
+    holdsLand: true,
     geometry: coastalWaters(country),
   })),
 ];

@@ -5,7 +5,10 @@ import type { Environment } from '../server/core/settings';
 
 /** Runs the built server as `npm start` does, and waits until it listens. */
 export async function spawnServer(environment: Environment, nodeOptions: string[] = []) {
-  const child = spawn(process.execPath, [...nodeOptions, 'dist/server/main.mjs'], {
+  // For benchmarks on Linux: SERVER_CPUS=0,1 keeps the server to those cores.
+  const pinned = process.env.SERVER_CPUS ? ['taskset', '-c', process.env.SERVER_CPUS] : [];
+  const [program, ...args] = [...pinned, process.execPath, ...nodeOptions, 'dist/server/main.mjs'];
+  const child = spawn(program, args, {
     env: { ...process.env, ...environment, LOG_LEVEL: 'info' },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

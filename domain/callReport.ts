@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { formatDuration, formatTimeAt } from './format';
 import { timeSchema } from './input';
 import { noteSchema } from './notes';
-import { type CallArea, portCallSchema } from './ports/calls';
+import { type CallArea, type PortCall, portCallSchema } from './ports/calls';
 import { countryName } from './ports/countries';
 import { zoneOffsetAt } from './ports/localTime';
 import { type Task, taskSchema } from './tasks';
@@ -43,7 +43,7 @@ export interface Movement {
   utc: string;
 }
 
-/** A time after a gap in reports is given as a range. */
+/** A time after a gap in reports is given as a range, on two lines. */
 export function movementsOf(report: CallReport): Movement[] {
   function movement(label: string, at: string, notBefore: string | null, remarks: unknown[] = []) {
     const times = notBefore ? [notBefore, at] : [at];
@@ -52,8 +52,8 @@ export function movementsOf(report: CallReport): Movement[] {
       remark: [...remarks, notBefore && 'no reports between these times']
         .filter(Boolean)
         .join(', '),
-      local: times.map(time => localTime(time, report)).join(' to '),
-      utc: times.map(utcTime).join(' to '),
+      local: times.map(time => localTime(time, report)).join('\nto '),
+      utc: times.map(utcTime).join('\nto '),
     };
   }
   return report.calls.flatMap(call => {
@@ -66,15 +66,29 @@ export function movementsOf(report: CallReport): Movement[] {
   });
 }
 
-/** Time in port, and in each kind of area that she used. */
-export function staysOf({ calls, visitAt, sailedAt, madeAt }: CallReport) {
-  const span = (from: string, to: string | null) => Date.parse(to ?? madeAt) - Date.parse(from);
-  const totals = new Map([[sailedAt ? 'In port' : 'In port so far', span(visitAt, sailedAt)]]);
-  for (const { area, arrivedAt, departedAt } of calls) {
-    const { stay } = WORDS[area];
-    totals.set(stay, (totals.get(stay) ?? 0) + span(arrivedAt, departedAt));
+type Stay = Pick<PortCall, 'arrivedAt' | 'arrivedNotBefore' | 'departedAt' | 'departedNotBefore'>;
+
+/** A range, when gaps in reports leave the length open. */
+function lengthOf(stays: Stay[], now: string): string {
+  const span = (from: string, to: string | null) => Date.parse(to ?? now) - Date.parse(from);
+  let [least, most] = [0, 0];
+  for (const { arrivedAt, arrivedNotBefore, departedAt, departedNotBefore } of stays) {
+    least += span(arrivedAt, departedAt && (departedNotBefore ?? departedAt));
+    most += span(arrivedNotBefore ?? arrivedAt, departedAt);
   }
-  return [...totals].map(([label, ms]) => ({ label, value: formatDuration(ms) }));
+  return [...new Set([least, most].map(formatDuration))].join(' to ');
+}
+
+/** Time in port, and in each kind of area that she used. */
+export function staysOf({ calls, sailedAt, madeAt }: CallReport) {
+  const { departedNotBefore } = calls[calls.length - 1];
+  const whole = { ...calls[0], departedAt: sailedAt, departedNotBefore };
+  const parts = [...new Set(calls.map(call => call.area))].map(area => {
+    const there = calls.filter(call => call.area === area);
+    return { label: WORDS[area].stay, value: lengthOf(there, madeAt) };
+  });
+  const label = sailedAt ? 'In port' : 'In port so far';
+  return [{ label, value: lengthOf([whole], madeAt) }, ...parts];
 }
 
 export const identityOf = ({ vessel: { imo, mmsi, flag } }: CallReport): string =>

@@ -10,6 +10,7 @@ test('local time may fall on another day, and a gap in reports gives a range (B5
     departedAt: '2023-07-06T22:30:00Z',
   };
   const report = { timeZone: 'Europe/Rome', calls: [call], sailedAt: call.departedAt };
+  expect(staysOf(report)[0]).toEqual({ label: 'In port', value: '11 h 30 min to 2 d' });
   expect(movementsOf(report)).toEqual([
     {
       label: 'Berthed',
@@ -20,8 +21,8 @@ test('local time may fall on another day, and a gap in reports gives a range (B5
     {
       label: 'Sailed',
       remark: 'no reports between these times',
-      local: '5 Jul 2023 12:00 UTC+2 to 7 Jul 2023 00:30 UTC+2',
-      utc: '5 Jul 2023 10:00 UTC to 6 Jul 2023 22:30 UTC',
+      local: '5 Jul 2023 12:00 UTC+2\nto 7 Jul 2023 00:30 UTC+2',
+      utc: '5 Jul 2023 10:00 UTC\nto 6 Jul 2023 22:30 UTC',
     },
   ]);
 });

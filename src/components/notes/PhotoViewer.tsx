@@ -8,6 +8,10 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { mediaPath } from '../../../domain/media';
+import { useFailureBanner } from '../../hooks/useBanner';
+import { useCredentials, useReachable } from '../../hooks/useSession';
+import { usePlatform } from '../../services/platform';
 import type { NotePhoto } from '../../services/unsentNotes';
 import { fixedColours, space } from '../../styles';
 import { IconButton, Inline, Txt } from '../common';
@@ -54,6 +58,23 @@ function Swiped({ onSwipe, children }: { onSwipe(step: number): void; children: 
   );
 }
 
+function SaveButton({ storageKey }: { storageKey: string }) {
+  const { files } = usePlatform();
+  const credentials = useCredentials();
+  const showFailure = useFailureBanner();
+  const fileName = `photo-${storageKey.slice(0, 8)}.jpg`;
+  const file = { path: mediaPath(storageKey), fileName, mime: 'image/jpeg' };
+  return (
+    <IconButton
+      label="Save photo"
+      icon="download"
+      colour={ink}
+      disabled={!useReachable()}
+      onPress={() => files.download(credentials, file).catch(showFailure)}
+    />
+  );
+}
+
 interface Props {
   photos: NotePhoto[];
   first: number;
@@ -66,6 +87,7 @@ export function PhotoViewer({ photos, first, onClose }: Props) {
   const [zoomed, setZoomed] = useState(false);
   // A colleague may remove a photo while it is open.
   const index = Math.min(chosen, photos.length - 1);
+  const { key } = photos[index];
   const stepper = { colour: ink, disabled: photos.length === 1 };
 
   function move(step: number) {
@@ -90,6 +112,8 @@ export function PhotoViewer({ photos, first, onClose }: Props) {
       <View style={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
         <Inline style={styles.bar}>
           <IconButton label="Close" icon="close" colour={ink} onPress={onClose} />
+          <View style={styles.fill} />
+          {!!key && <SaveButton storageKey={key} />}
           <IconButton
             label={zoomed ? 'Zoom out' : 'Zoom in'}
             icon={zoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
@@ -113,6 +137,6 @@ export function PhotoViewer({ photos, first, onClose }: Props) {
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: fixedColours.night },
   fill: { flex: 1 },
-  bar: { justifyContent: 'space-between', padding: space.sm },
+  bar: { padding: space.sm },
   steps: { justifyContent: 'center' },
 });

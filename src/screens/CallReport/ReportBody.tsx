@@ -13,6 +13,8 @@ import {
   DetailRow,
   FigureGrid,
   FigureTile,
+  Inline,
+  Pill,
   Row,
   Section,
   Toggle,
@@ -30,16 +32,16 @@ interface Props {
 function Movements({ report }: Pick<Props, 'report'>) {
   return (
     <Section title="Movements">
-      <Card>
-        {movementsOf(report).map(({ label, remark, local, utc }, index) => (
-          <DetailRow
-            key={index}
-            label={remark ? `${label} (${remark})` : label}
-            value={local}
-            note={utc}
-          />
-        ))}
-      </Card>
+      {movementsOf(report).map(({ label, remark, local, utc }, index) => (
+        <Card key={index}>
+          <DetailRow label={label} value={local} note={utc} />
+          {!!remark && (
+            <Inline>
+              <Pill label={remark} />
+            </Inline>
+          )}
+        </Card>
+      ))}
       <Txt variant="caption" quiet>
         {REPORT_CAVEAT}
       </Txt>

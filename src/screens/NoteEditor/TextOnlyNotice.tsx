@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, Notice, Sheet, Txt } from '../../components/common';
+import { Button, Column, Inline, Notice, Pill, Sheet, Txt } from '../../components/common';
 import { useFailureBanner } from '../../hooks/useBanner';
 import type { PhotoAccess, PhotoOrigin } from '../../services/devicePhotos';
 import { usePlatform } from '../../services/platform';
@@ -16,10 +16,10 @@ interface Props {
 }
 
 function explain({ camera, library }: Props['denied']): string {
-  if (camera && library) return 'Roadstead may not use the camera or your photos.';
+  if (camera && library) return 'The camera and your photos are blocked. You can still write.';
   return camera
-    ? 'Roadstead may not use the camera. You can still write, and add photos from your library.'
-    : 'Roadstead may not use your photo library. You can still write, and use the camera.';
+    ? 'The camera is blocked. You can still write, and add photos from your library.'
+    : 'Your photo library is blocked. You can still write, and use the camera.';
 }
 
 function BrowserHelp({ onCheckAgain, onClose }: Pick<Props, 'onCheckAgain'> & { onClose(): void }) {
@@ -33,7 +33,12 @@ function BrowserHelp({ onCheckAgain, onClose }: Pick<Props, 'onCheckAgain'> & { 
       footer={<Button label="Check again" onPress={check} />}
     >
       {BROWSER_STEPS.map((step, index) => (
-        <Txt key={step}>{`${index + 1}.  ${step}`}</Txt>
+        <Inline key={step} gap="md">
+          <Pill tone="info" label={String(index + 1)} />
+          <Column fill>
+            <Txt>{step}</Txt>
+          </Column>
+        </Inline>
       ))}
       {stillDenied && <Notice tone="error" text="The browser still blocks the camera." />}
     </Sheet>

@@ -1,6 +1,7 @@
 import type { Db } from '../../core/database';
 import type { CallChange } from './change';
 import {
+  forgetSince,
   handOver,
   type Handover,
   insertStops,
@@ -15,12 +16,13 @@ export class CallLog {
   private readonly calls = new Map<string, Keyed<Call>>();
   private readonly stops: Keyed<Stop>[] = [];
   private readonly handovers: Handover[] = [];
+  private readonly rewinds = new Map<number, number>();
 
   get size(): number {
-    return this.calls.size + this.stops.length + this.handovers.length;
+    return this.calls.size + this.stops.length + this.handovers.length + this.rewinds.size;
   }
 
-  add(vesselKey: number, { calls, stop }: CallChange): void {
+  add(vesselKey: number, { calls, stop }: Pick<CallChange, 'calls' | 'stop'>): void {
     for (const call of calls) {
       this.calls.set(`${vesselKey} ${call.arrival.at}`, { ...call, vesselKey });
     }
@@ -31,7 +33,18 @@ export class CallLog {
     this.handovers.push(handover);
   }
 
+  /** Undoes what followed a vessel's report at `at`, when `latest` was her latest call. */
+  rewind(vesselKey: number, at: number, latest: Call | undefined): void {
+    const since = latest?.arrival.at ?? at;
+    this.rewinds.set(vesselKey, since);
+    for (const [id, call] of this.calls) {
+      if (call.vesselKey === vesselKey && call.arrival.at >= since) this.calls.delete(id);
+    }
+    this.add(vesselKey, { calls: latest ? [latest] : [] });
+  }
+
   async write(db: Db): Promise<void> {
+    for (const [vesselKey, since] of this.rewinds) await forgetSince(db, vesselKey, since);
     if (this.calls.size > 0) await storeCalls(db, [...this.calls.values()]);
     if (this.stops.length > 0) await insertStops(db, this.stops);
     if (this.handovers.length > 0) await handOver(db, this.handovers);

@@ -85,6 +85,14 @@ export const insertStops = (db: Db, stops: Keyed<Stop>[]) =>
     [JSON.stringify(stops)],
   );
 
+export const forgetSince = (db: Db, vesselKey: number, since: number) =>
+  execute(
+    db,
+    `WITH stops AS (DELETE FROM vessel_stops WHERE vessel_key = $1 AND at >= $2)
+     DELETE FROM port_calls WHERE vessel_key = $1 AND arrived_at >= $2`,
+    [vesselKey, new Date(since)],
+  );
+
 export const handOver = (db: Db, handovers: Handover[]) =>
   execute(
     db,
@@ -129,11 +137,13 @@ export const listOpenCalls = (db: Db, locode: string, area: CallArea) =>
     [locode, area],
   );
 
-/** Of each visit, the call that closed last. */
+/** Of each visit, the call that closed last, unless it may have closed long before `since`. */
 export const listClosedCalls = (db: Db, locode: string, since: string) =>
   rows<StoredCall>(
     db,
     `SELECT DISTINCT ON (vessel_key, visit_at) ${CALL} FROM port_calls
-     WHERE locode = $1 AND departed_at >= $2 ORDER BY vessel_key, visit_at, arrived_at DESC`,
+     WHERE locode = $1 AND departed_at >= $2
+       AND coalesce(departed_not_before, departed_at) >= $2::timestamptz - interval '7 days'
+     ORDER BY vessel_key, visit_at, arrived_at DESC`,
     [locode, since],
   );

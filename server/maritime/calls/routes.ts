@@ -2,12 +2,18 @@ import * as z from 'zod';
 import { timeSchema } from '../../../domain/input';
 import { pageOf, pageQuerySchema } from '../../../domain/paging';
 import { portCallSchema } from '../../../domain/ports/calls';
+import { trafficQuerySchema, trafficSchema } from '../../../domain/ports/traffic';
 import { route } from '../../core/http/route';
 import { readCursor, toPage } from '../../core/paging';
+import { sendCsv } from '../../core/tables';
+import { requirePort } from '../ports/directory';
+import { portParamsSchema } from '../ports/routes';
 import type { Services, WatchingFeature } from '../services';
 import { requireVessel } from '../vessels/describe';
 import { describeCall } from './describe';
 import { listCalls } from './queries';
+import { readTraffic } from './traffic';
+import { TRAFFIC_COLUMNS, trafficLines } from './trafficCsv';
 import { watchCalls } from './watcher';
 
 export async function callsFeature(services: Services): Promise<WatchingFeature> {
@@ -27,6 +33,33 @@ export async function callsFeature(services: Services): Promise<WatchingFeature>
         const stored = await listCalls(db, vessel.key, readCursor(query.cursor, timeSchema));
         const calls = stored.map(call => describeCall(ports, vessel, call));
         return toPage(calls, last => last.arrivedAt);
+      },
+    ),
+
+    route(
+      'GET /ports/:locode/traffic',
+      {
+        summary: "The ships at a port's berths or anchorages, or its departures of 7 days",
+        access: 'user',
+        params: portParamsSchema,
+        query: trafficQuerySchema,
+        answer: trafficSchema,
+      },
+      ({ params, query }) => readTraffic(services, requirePort(ports, params.locode), query),
+    ),
+
+    route(
+      'GET /ports/:locode/traffic.csv',
+      {
+        summary: "The whole of a port's traffic as a table",
+        access: 'user',
+        params: portParamsSchema,
+        gives: 'text/csv',
+      },
+      ({ params, response }) => {
+        const port = requirePort(ports, params.locode);
+        const lines = trafficLines(services, port);
+        return sendCsv(response, `${port.name} traffic`, TRAFFIC_COLUMNS, lines);
       },
     ),
   ];

@@ -24,6 +24,9 @@ export function watchCalls(ports: PortDirectory): Watcher {
         withOpenCall: hull.call === record.call,
       });
     },
+    onSplit({ key, fix, call }) {
+      if (fix) log.rewind(key, fix.at, call?.latest);
+    },
     drain() {
       if (log.size === 0) return undefined;
       const gathered = log;

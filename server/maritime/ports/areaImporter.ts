@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { basename } from 'node:path';
+import { groupBy } from '../../../domain/groupBy';
 import { countOf } from '../../../domain/text';
 import { inTransaction } from '../../core/database';
 import { OperatorError } from '../../core/errors';
@@ -9,7 +10,6 @@ import { notifyServers } from '../../core/signals';
 import { BadRow } from '../../core/tables';
 import { type AreaDefaults, kindIn, readArea } from './areaFiles';
 import { loadPorts, type PortDirectory, PORTS_CHANGED } from './directory';
-import { groupBy } from './groupBy';
 import { lockPorts, type StoredArea, storeImportedAreas } from './queries';
 
 function readOptions(ports: PortDirectory, options: ImportContext['options']): AreaDefaults {

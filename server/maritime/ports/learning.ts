@@ -1,5 +1,6 @@
 import { setImmediate, setTimeout } from 'node:timers/promises';
 import { type LatLon, distanceNm, wrapDegrees } from '../../../domain/geo';
+import { groupBy } from '../../../domain/groupBy';
 import { type CallArea, callAreaSchema } from '../../../domain/ports/calls';
 import type { Port } from '../../../domain/ports/port';
 import { isMerchant } from '../../../domain/vessels/segments';
@@ -8,7 +9,6 @@ import { type Job, queueJob } from '../../core/jobs';
 import { inTurns } from '../../core/tables/turns';
 import type { Services } from '../services';
 import { type PortDirectory, PORTS_CHANGED } from './directory';
-import { groupBy } from './groupBy';
 import { lonNear, mapPoints, mergePolygons, multiPolygon, type Polygons, rounded } from './outline';
 import * as queries from './queries';
 

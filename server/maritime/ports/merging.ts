@@ -1,10 +1,10 @@
 import { distanceNm, type LatLon } from '../../../domain/geo';
+import { groupBy } from '../../../domain/groupBy';
 import { MINOR_RANK, type Port, trafficLocode } from '../../../domain/ports/port';
 import { foldName } from '../../../domain/text';
 import { minorPort } from './builtIn';
 import { localCode } from './codes';
 import type { PortDirectory } from './directory';
-import { groupBy } from './groupBy';
 import type { ListedPort } from './portFiles';
 
 /** Lists put one port this far apart, when one gives the town and another the terminal. */

@@ -1,9 +1,9 @@
 import Flatbush from 'flatbush';
 import { distanceNm, type LatLon } from '../../../domain/geo';
+import { groupBy } from '../../../domain/groupBy';
 import type { CallArea } from '../../../domain/ports/calls';
 import { trafficLocode } from '../../../domain/ports/port';
 import { type Area, boxOfArea, covers } from './area';
-import { groupBy } from './groupBy';
 import { Harbour } from './harbour';
 import type { Box } from './outline';
 import type { Shore } from './shore';

@@ -5,13 +5,16 @@ import { formatPortTime } from '../../../domain/ports/localTime';
 import type { Port, Trade } from '../../../domain/ports/port';
 import { Row, type TableColumn } from '../common';
 
-export const TRADE_LABELS: Record<Trade, string> = {
+const TRADE_LABELS: Record<Trade, string> = {
   container: 'Containers',
   tanker: 'Oil and chemicals',
   bulk: 'Dry bulk',
   gas: 'Gas',
   passenger: 'Passengers',
 };
+
+export const describeTrades = ({ trades }: Port): string | null =>
+  trades.map(trade => TRADE_LABELS[trade]).join(', ') || null;
 
 export const portCaption = ({ locode, country }: Port) => `${locode} · ${countryName(country)}`;
 
@@ -35,7 +38,7 @@ export const PORT_COLUMNS: TableColumn<Port>[] = [
     key: 'trades',
     title: 'Main trades',
     grow: 3,
-    cell: port => port.trades.map(trade => TRADE_LABELS[trade]).join(', ') || null,
+    cell: describeTrades,
   },
   { key: 'position', title: 'Position', grow: 2, cell: formatLatLon },
   {

@@ -38,6 +38,11 @@ function LayerRow({ layer, on, onChange }: RowProps) {
         <Toggle label={name} value={on} onChange={onChange} />
       </Inline>
       {on && !!updatedAt && <Legend kind={kind} shades={shades} />}
+      {on && !!updatedAt && kind === 'ice' && (
+        <Txt variant="caption" quiet>
+          Unshaded water may lie outside the chart.
+        </Txt>
+      )}
       {on && !updatedAt && (
         <Txt variant="caption" quiet>
           An empty map does not mean clear water. Ask whoever runs your server to load this layer.

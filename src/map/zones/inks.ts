@@ -25,6 +25,7 @@ const indigo = ink('#303F9F', '#7C8EF5');
 const blue = ink('#0277BD', '#40B4F5');
 const orange = ink('#E65100', '#FFB74D');
 const amber = ink('#B26A00', '#FFE082');
+const soot = ink('#3E2723', '#FFF3E0');
 const slate = ink('#455A64', '#B0BEC5');
 const dashed = { dashed: true };
 const arrow = { shape: 'arrow' } as const;
@@ -35,7 +36,7 @@ const ice = (colour: string) => ink(colour, colour)(0.5);
 const waves = (coats: number) => indigo(0.15, { coats });
 
 const INKS: { [Kind in LayerKind]: Record<Shade<Kind>, Ink> } = {
-  eca: { active: green(0.3), dormant: green(0.1, dashed) },
+  eca: { active: green(0.25), dormant: green(0.1, dashed) },
   war: { active: red(0.32), dormant: red(0.06, dashed) },
   inl: { active: purple(0.2), dormant: purple(0.05, dashed) },
   polar: { active: teal(0.22), dormant: teal(0.06, dashed) },
@@ -63,9 +64,9 @@ const INKS: { [Kind in LayerKind]: Record<Shade<Kind>, Ink> } = {
     unknown: ice('#A8ADB3'),
   },
   piracy: {
-    month: red(1, dot),
-    year: red(0.55, dot),
-    older: red(0.2, dot),
+    month: soot(1, dot),
+    year: soot(0.55, dot),
+    older: soot(0.2, dot),
     unknown: orange(0.3, dot),
   },
   weather: {

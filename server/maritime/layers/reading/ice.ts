@@ -1,7 +1,7 @@
 import type { Shade } from '../../../../domain/layers/kinds';
 import type { GeoFeature } from '../../../core/geodata/readFeatures';
 import { BadRow } from '../../../core/tables';
-import { ruleOf, sentences, textOf, timeInName, timeOf } from './properties';
+import { ruleOf, sentences, textOf, timeOf } from './properties';
 import type { ZoneReader } from './zoneReader';
 
 interface Concentration {
@@ -80,7 +80,7 @@ function readConcentration(feature: GeoFeature, full: number): Concentration | u
 export const readIce: ZoneReader = ({ features, spelling }) => {
   const full = [1, 10].find(top => !features.some(feature => amountOf(feature) > top)) ?? 100;
   return feature => {
-    const time = timeOf(feature, CHART_DATE, spelling) ?? timeInName(feature.fileName);
+    const time = timeOf(feature, CHART_DATE, spelling);
     const surface = textOf(feature, 'poly_type')?.toUpperCase();
     if (surface === 'L' || surface === 'W') return undefined;
     if (surface === 'S') {

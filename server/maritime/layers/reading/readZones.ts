@@ -10,7 +10,7 @@ import { flattenArea } from '../../../core/geodata/rings';
 import type { ImportContext } from '../../../core/imports';
 import { BadRow, spellingFrom } from '../../../core/tables';
 import { type Zone, zoneId } from '../zone';
-import { titleOf } from './properties';
+import { timeInName, titleOf } from './properties';
 import { READERS } from './readers';
 
 /** To about a metre. */
@@ -51,6 +51,8 @@ export async function readZones(kind: LayerKind, files: string[], context: Impor
     const features = await readFeatures(await readFile(file), name);
     const read = READERS[kind]({ features, spelling: spellingFrom(options) });
     const before = reading.zones.length;
+    const timeOfFile = timeInName(features[0].fileName) ?? timeInName(name);
+    if (timeOfFile !== undefined) reading.times.push(timeOfFile);
     let passedOver = 0;
 
     for (const feature of features) {

@@ -63,7 +63,7 @@ export function vesselMatcher({ fleet, vesselIndex }: Services, namings: Naming[
   function byName(name: string): Match {
     const found = bearing(name);
     if (found.length === 1) return matched(candidateOf(found[0]));
-    if (found.length === 0) return among(similarTo(name), 'No vessel has this name');
+    if (found.length === 0) return among(similarTo(name), 'No vessel has exactly this name');
     return among(found, `${countOf(found.length, 'vessel')} have or had this name`);
   }
 

@@ -19,5 +19,14 @@ export function ExportButton({ path, name, params, kind = 'secondary' }: Props) 
     await exportCsv(path, name, params);
     setBusy(false);
   }
-  return <Button kind={kind} icon="tray-arrow-down" label="Export CSV" busy={busy} onPress={run} />;
+  return (
+    <Button
+      kind={kind}
+      icon="tray-arrow-down"
+      label="Export"
+      aria-label="Export CSV"
+      busy={busy}
+      onPress={run}
+    />
+  );
 }

@@ -41,9 +41,6 @@ export function FilterBar({ filters, onChange, children }: Props) {
       {summaries.map(({ text, params }) => (
         <SetFilter key={params[0]} text={text} onRemove={() => onChange(without(params))} />
       ))}
-      {Object.keys(filters).length > 0 && summaries.length !== 1 && (
-        <Button kind="plain" label="Clear filters" onPress={() => onChange({})} />
-      )}
       {open && <FilterSheet filters={filters} onChange={onChange} onClose={() => setOpen(false)} />}
     </Inline>
   );

@@ -128,7 +128,7 @@ export function FilterSheet({ filters, onChange, onClose }: Props) {
           max={form.field(`${stem}Max`)}
         />
       ))}
-      <FlagChips {...bind(form, 'flag')} />
+      <FlagChips typed={form.field('typedFlag')} {...bind(form, 'flag')} />
       <ManyChips label="Load (estimated)" choices={LOAD_CHOICES} {...bind(form, 'load')} />
       {fields.length > 0 && (
         <Section title="Team fields">

@@ -1,12 +1,9 @@
-import english from 'i18n-iso-countries/langs/en.json' with { type: 'json' };
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { countryName } from '../../../domain/ports/countries';
-import { foldName } from '../../../domain/text';
 import { splitChoices } from '../../../domain/vessels/filters';
 import { Chip, type Choice, Column, Inline, TextField, type TextFieldProps, Txt } from '../common';
-
-const MOST_SUGGESTIONS = 6;
+import { countriesLike } from './countriesLike';
 
 interface ManyProps {
   /** The chosen values, separated by commas. */
@@ -47,34 +44,28 @@ export function ManyChips({ label, choices, value, onChange, children }: ChipsPr
   );
 }
 
-function countriesLike(text: string): string[] {
-  const typed = foldName(text);
-  if (typed === '') return [];
-  const codes = Object.keys(english.countries);
-  const named = codes.filter(code => ` ${foldName(countryName(code))}`.includes(` ${typed}`));
-  return [...codes.filter(code => code === typed), ...named].slice(0, MOST_SUGGESTIONS);
+interface FlagProps extends ManyProps {
+  typed: { value: string; onChangeText(text: string): void };
 }
 
-export function FlagChips({ value, onChange }: ManyProps) {
-  const [text, setText] = useState('');
-  const codes = new Set([...splitChoices(value), ...countriesLike(text)]);
+export function FlagChips({ value, onChange, typed }: FlagProps) {
+  const codes = new Set([...splitChoices(value), ...countriesLike(typed.value)]);
   return (
     <ManyChips
       label="Flag"
       choices={[...codes].map(code => ({ value: code, label: countryName(code) }))}
       value={value}
       onChange={flags => {
-        setText('');
+        typed.onChangeText('');
         onChange(flags);
       }}
     >
       <TextField
         hideLabel
         label="Find a flag"
-        placeholder="Type a country, then choose it"
+        placeholder="Country name or code"
         autoCorrect={false}
-        value={text}
-        onChangeText={setText}
+        {...typed}
       />
     </ManyChips>
   );

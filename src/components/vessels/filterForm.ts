@@ -10,6 +10,7 @@ import {
   splitChoices,
   vesselFilterSchema,
 } from '../../../domain/vessels/filters';
+import { countriesLike } from './countriesLike';
 
 const BOUNDS = ['Min', 'Max'] as const;
 const FIELD_BOUNDS = ['min', 'max'] as const;
@@ -46,6 +47,11 @@ export const filterFormSchema = (fields: Field[], format: Formatter) =>
     const refuse = (name: string, message: string) =>
       context.addIssue({ code: 'custom', path: [formName(name)], message });
 
+    if (values.typedFlag?.trim()) {
+      const [flag] = countriesLike(values.typedFlag);
+      if (flag) filters.flag = [...new Set([...splitChoices(filters.flag), flag])].join(',');
+      else refuse('typedFlag', 'No country has that name');
+    }
     const { data, error } = vesselFilterSchema.safeParse(filters);
     error?.issues.forEach(({ path, message }) => refuse(String(path[0]), message));
     for (const { stem, isLength } of RANGES) {
@@ -104,5 +110,9 @@ export function summarise(filters: FilterParams, fields: Field[], format: Format
       ),
     ]),
   ];
-  return summaries.flat();
+  const told = summaries.flat();
+  const rest = Object.keys(filters).filter(
+    name => !told.some(({ params }) => params.includes(name)),
+  );
+  return rest.length > 0 ? [...told, { text: 'Team field', params: rest }] : told;
 }

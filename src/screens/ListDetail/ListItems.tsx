@@ -1,21 +1,21 @@
 import { type ReactNode, useState } from 'react';
 import type { List, ListItem } from '../../../domain/lists';
+import { MINUTE } from '../../../domain/time';
 import { vesselTitle } from '../../../domain/vessels/vessel';
-import { Button, EmptyState, IconButton, Inline, PagedList, Row } from '../../components/common';
+import { Button, EmptyState, IconButton, Inline, PagedList } from '../../components/common';
 import { SwipeToRemove } from '../../components/lists/SwipeToRemove';
 import { PortPickerSheet } from '../../components/ports/PortPickerSheet';
-import { portCaption } from '../../components/ports/PortRow';
 import { ExportButton } from '../../components/vessels/ExportButton';
 import { VesselPickerSheet } from '../../components/vessels/VesselPickerSheet';
-import { VesselRow } from '../../components/vessels/VesselRow';
 import { useAddressSorting } from '../../hooks/useAddressSorting';
 import { useBanner, useFailureBanner } from '../../hooks/useBanner';
 import { useFields } from '../../hooks/useFields';
-import { useScreenNavigation } from '../../hooks/useScreen';
+import { useRefreshEvery, useScreenNavigation } from '../../hooks/useScreen';
 import { useFormat } from '../../hooks/useSession';
 import { useListRowsInfiniteQuery } from '../../store/listRowsApi';
 import { useAddListItemMutation, useRemoveListItemMutation } from '../../store/listsApi';
-import { itemColumns, itemLines } from './itemColumns';
+import { ItemCard } from './ItemCard';
+import { factColumns, itemColumns } from './itemColumns';
 
 const nameOf = ({ id, vessel, port }: ListItem) =>
   vessel ? vesselTitle(vessel) : (port?.name ?? id);
@@ -23,9 +23,12 @@ const nameOf = ({ id, vessel, port }: ListItem) =>
 export function ListItems({ list, header }: { list: List; header: ReactNode }) {
   const { navigate } = useScreenNavigation();
   const format = useFormat();
-  const fields = useFields(list.type);
+  const facts = factColumns(list.type, useFields(list.type), format);
   const { serverSorting, sortParams } = useAddressSorting();
-  const items = useListRowsInfiniteQuery({ listId: list.id, ...sortParams });
+  const items = useListRowsInfiniteQuery(
+    { listId: list.id, ...sortParams },
+    useRefreshEvery(MINUTE),
+  );
   const [addItem] = useAddListItemMutation();
   const [removeItem] = useRemoveListItemMutation();
   const showBanner = useBanner();
@@ -53,14 +56,6 @@ export function ListItems({ list, header }: { list: List; header: ReactNode }) {
     <IconButton label={`Remove ${nameOf(item)}`} icon="close" onPress={() => remove(item)} />
   );
 
-  function card(item: ListItem) {
-    const row = { onPress: () => open(item), controls: removeButton(item) };
-    const note = itemLines(item, fields, format);
-    if (item.vessel) return <VesselRow vessel={item.vessel} note={note} {...row} />;
-    const caption = [item.port && portCaption(item.port), note].filter(Boolean).join('\n');
-    return <Row icon="anchor" title={nameOf(item)} caption={caption} {...row} />;
-  }
-
   return (
     <>
       <PagedList
@@ -71,7 +66,15 @@ export function ListItems({ list, header }: { list: List; header: ReactNode }) {
           <>
             {header}
             <Inline wrap>
-              {hasItems && <Button kind="secondary" icon="plus" {...startAdding} />}
+              {hasItems && (
+                <Button
+                  kind="secondary"
+                  icon="plus"
+                  {...startAdding}
+                  label="Add"
+                  aria-label={startAdding.label}
+                />
+              )}
               <Button
                 kind="secondary"
                 icon="tray-arrow-up"
@@ -89,10 +92,17 @@ export function ListItems({ list, header }: { list: List; header: ReactNode }) {
           </>
         }
         renderCard={item => (
-          <SwipeToRemove onRemove={() => remove(item)}>{card(item)}</SwipeToRemove>
+          <SwipeToRemove onRemove={() => remove(item)}>
+            <ItemCard
+              item={item}
+              facts={facts}
+              controls={removeButton(item)}
+              onPress={() => open(item)}
+            />
+          </SwipeToRemove>
         )}
         table={{
-          columns: itemColumns(list.type, fields, format),
+          columns: itemColumns(list.type, facts, format),
           onOpen: open,
           control: removeButton,
           serverSorting,

@@ -2,7 +2,11 @@ import { type ReactNode, useMemo } from 'react';
 import { countOf } from '../../../domain/text';
 import type { FilterParams } from '../../../domain/vessels/filters';
 import { isValidImo, parseIdentifier } from '../../../domain/vessels/identifiers';
-import { describeHidden, VESSEL_SORTS } from '../../../domain/vessels/search';
+import {
+  describeHidden,
+  VESSEL_SORTS,
+  type VesselResults as Results,
+} from '../../../domain/vessels/search';
 import type { Vessel } from '../../../domain/vessels/vessel';
 import { Column, EmptyState, Inline, Notice, PagedList, Txt } from '../../components/common';
 import { ExportButton } from '../../components/vessels/ExportButton';
@@ -31,6 +35,24 @@ function adviceFor(q: string, filters: FilterParams): string {
     : 'Ships appear here as soon as the AIS feed hears them.';
 }
 
+function Summary({ results, search }: { results: Results; search: FilterParams }) {
+  const hidden = describeHidden(results.hidden);
+  if (results.total === 0) return <Notice icon="eye-off-outline" text={hidden} />;
+  return (
+    <Inline>
+      <Column fill gap="none" role="status">
+        <Txt variant="label">{countOf(results.total, 'vessel')}</Txt>
+        {!!hidden && (
+          <Txt variant="small" quiet>
+            {hidden}
+          </Txt>
+        )}
+      </Column>
+      <ExportButton kind="plain" path="/vessels/search/export.csv" name="Vessels" params={search} />
+    </Inline>
+  );
+}
+
 export function VesselResults({ q, filters, controls }: Props) {
   const { navigate } = useScreenNavigation();
   const format = useFormat();
@@ -47,22 +69,7 @@ export function VesselResults({ q, filters, controls }: Props) {
   const header = (
     <>
       {controls}
-      <Notice icon="eye-off-outline" text={results && describeHidden(results.hidden)} />
-      {!!results?.total && (
-        <Inline>
-          <Column fill role="status">
-            <Txt variant="label" quiet>
-              {countOf(results.total, 'vessel')}
-            </Txt>
-          </Column>
-          <ExportButton
-            kind="plain"
-            path="/vessels/search/export.csv"
-            name="Vessels"
-            params={search}
-          />
-        </Inline>
-      )}
+      {results && <Summary results={results} search={search} />}
     </>
   );
 

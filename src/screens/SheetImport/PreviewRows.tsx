@@ -1,5 +1,11 @@
 import { useState } from 'react';
-import type { Candidate, Picks, PreviewRow } from '../../../domain/sheets';
+import type {
+  Candidate,
+  Picks,
+  PreviewRow,
+  SheetField,
+  SheetPreview,
+} from '../../../domain/sheets';
 import { Card, Column, Icon, Row, Section, TabChips, Touch, Txt } from '../../components/common';
 import { radius, space, themedStyles, TOUCH_TARGET, usePalette } from '../../styles';
 import { FirstFew } from './FirstFew';
@@ -37,8 +43,14 @@ function Option(props: { candidate: Candidate; chosen: boolean; onPress(): void 
 
 const LEAVE_OUT: Candidate = { id: '', name: 'Leave this row out', caption: '' };
 
-function SheetRow(props: { entry: PreviewRow; picked?: string; onPick(id: string): void }) {
-  const { entry, picked = LEAVE_OUT.id, onPick } = props;
+interface RowProps {
+  entry: PreviewRow;
+  fields: SheetField[];
+  picked?: string;
+  onPick(id: string): void;
+}
+
+function SheetRow({ entry, fields, picked = LEAVE_OUT.id, onPick }: RowProps) {
   const { row, text, status, candidates, reason } = entry;
   const place = (
     <Txt variant="caption" quiet>
@@ -47,7 +59,9 @@ function SheetRow(props: { entry: PreviewRow; picked?: string; onPick(id: string
   );
   if (status === 'unknown') return <Row title={text || 'Empty'} caption={reason} detail={place} />;
   if (status === 'matched') {
-    return <Row title={candidates[0].name} caption={candidates[0].caption} detail={place} />;
+    const [{ name, caption }] = candidates;
+    const read = fields.flatMap((field, at) => formatFieldValue(field, entry.values[at]) ?? []);
+    return <Row title={name} caption={`${caption}\n${read.join(' · ')}`.trim()} detail={place} />;
   }
   return (
     <Card role="radiogroup" aria-label={`Row ${row}, ${text}`}>
@@ -70,12 +84,12 @@ function SheetRow(props: { entry: PreviewRow; picked?: string; onPick(id: string
 }
 
 interface Props {
-  rows: PreviewRow[];
+  preview: SheetPreview;
   picks: Picks;
   onPick(picks: Picks): void;
 }
 
-export function PreviewRows({ rows, picks, onPick }: Props) {
+export function PreviewRows({ preview: { rows, fields }, picks, onPick }: Props) {
   const placesOf = (wanted: string) => [...rows.keys()].filter(at => rows[at].status === wanted);
   const [status, setStatus] = useState(placesOf('ambiguous').length > 0 ? 'ambiguous' : 'matched');
   const places = placesOf(status);
@@ -94,6 +108,7 @@ export function PreviewRows({ rows, picks, onPick }: Props) {
           <SheetRow
             key={at}
             entry={rows[at]}
+            fields={fields}
             picked={picks[at]}
             onPick={id => onPick({ ...picks, [at]: id })}
           />

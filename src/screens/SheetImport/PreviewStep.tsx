@@ -79,7 +79,7 @@ export function PreviewStep({ list, type, sheet, preview }: Props) {
       {preview.columns.length > 0 && (
         <ColumnUses type={type} preview={preview} onChoose={sheet.assignColumn} busy={sheet.busy} />
       )}
-      <PreviewRows rows={preview.rows} picks={picks} onPick={setPicks} />
+      <PreviewRows preview={preview} picks={picks} onPick={setPicks} />
       {naming && (
         <NewListSheet
           type={type}

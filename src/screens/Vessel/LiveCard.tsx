@@ -90,8 +90,11 @@ export function LiveCard({ vessel: { position, source } }: { vessel: VesselDetai
         {position.stale && (
           <DetailRow label="Last status" value={navStatusLabel(position.navStatus)} />
         )}
-        <DetailRow label="Reported" value={format.dateTime(position.ts)} />
-        {!!source && <DetailRow label="Source" value={source} />}
+        <DetailRow
+          label="Reported"
+          value={format.dateTime(position.ts)}
+          note={source && `Source: ${source}`}
+        />
       </Card>
     </Section>
   );

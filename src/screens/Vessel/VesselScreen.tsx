@@ -1,9 +1,8 @@
 import { type ReactNode, useMemo } from 'react';
 import type { NamedSubject } from '../../../domain/subjects';
 import { SECOND } from '../../../domain/time';
-import { segmentColour, segmentLabel } from '../../../domain/vessels/segments';
 import { type VesselDetail, vesselIdentity, vesselTitle } from '../../../domain/vessels/vessel';
-import { Inline, Pill, TabChips, Waiting } from '../../components/common';
+import { TabChips, Waiting } from '../../components/common';
 import { TeamPerformanceCard } from '../../components/costs/TeamPerformanceCard';
 import { SubjectFields } from '../../components/fields/SubjectFields';
 import { SubjectNotes } from '../../components/notes/SubjectNotes';
@@ -12,13 +11,13 @@ import { SubjectContacts } from '../../components/records/SubjectContacts';
 import { SubjectDocuments } from '../../components/records/SubjectDocuments';
 import { type HeaderAction, Screen } from '../../components/Screen';
 import { SubjectTasks } from '../../components/tasks/SubjectTasks';
-import { StatusPill } from '../../components/vessels/StatusPill';
 import { VoyageCard } from '../../components/voyage/VoyageCard';
 import { useRememberSubject } from '../../hooks/useRememberSubject';
 import { useRefreshEvery, useScreenNavigation, useScreenParams } from '../../hooks/useScreen';
 import { useShowOnMap } from '../../hooks/useShowOnMap';
 import { useVesselQuery } from '../../store/vesselsApi';
 import { useWide } from '../../styles';
+import { AtAGlance } from './AtAGlance';
 import { LiveCard } from './LiveCard';
 import { ParticularsCard } from './ParticularsCard';
 import { VesselActions } from './VesselActions';
@@ -72,10 +71,7 @@ function OpenVessel({ vessel }: { vessel: VesselDetail }) {
 
   return (
     <Screen title={title} subtitle={vesselIdentity(vessel)} actions={[mapAction]}>
-      <Inline wrap>
-        <Pill dot={segmentColour(vessel.segment)} label={segmentLabel(vessel)} />
-        <StatusPill position={vessel.position} />
-      </Inline>
+      <AtAGlance vessel={vessel} />
       <VesselActions subject={subject} />
       <TabChips
         label="Vessel"

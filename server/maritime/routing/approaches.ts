@@ -16,6 +16,7 @@ const SPARE_COST = 8;
 const CLEAR_VIEW_NM = 2;
 const ENOUGH_IN_SIGHT = 3;
 const HARBOUR_SIZE_NM = 25;
+const SIEVE_MASK = 2 ** 21 - 1;
 
 /** One end of a route. It has no links when it is too far from navigable water. */
 export interface Approach {
@@ -36,22 +37,24 @@ const cheapestLink = ({ links }: Approach) => Math.min(...links.map(link => link
 export function createApproaches(graph: SeaGraph, lookout: Lookout): Approaches {
   const nodeAtPixel = new Map<number, number>();
   graph.scales.forEach((_, node) => nodeAtPixel.set(pixelOf(placeOf(graph, node)), node));
+  // Rules out most pixels far more cheaply than the map can.
+  const sieve = new Uint8Array(SIEVE_MASK + 1);
+  for (const pixel of nodeAtPixel.keys()) sieve[pixel & SIEVE_MASK] = 1;
   const recent = new LRUCache<string, Approach, LatLon>({
     max: 500,
     memoMethod: (_key, _stale, { context }) => approach(pointAt(context)),
   });
 
+  const holdsNode = (pixel: number) => sieve[pixel & SIEVE_MASK] === 1 && nodeAtPixel.has(pixel);
+
   function waysOut(point: Point, spareCost: number): Link[] {
-    const links: Link[] = [];
-    let limit = MOST_INLAND_NM * LAND_MILE_PRICE;
-    flood(graph, point, (pixel, cost, lineTo) => {
-      const node = nodeAtPixel.get(pixel);
-      if (node === undefined) return limit;
-      const line = lineTo(placeOf(graph, node));
-      links.push({ node, line, cost, passages: passageSetOf(passagesAlong(line)) });
-      return (limit = Math.min(limit, cost + spareCost));
+    const mostCost = MOST_INLAND_NM * LAND_MILE_PRICE;
+    const met = flood(graph, point, { isGoal: holdsNode, mostCost, spareCost });
+    return met.map(({ pixel, cost, by }) => {
+      const node = nodeAtPixel.get(pixel) ?? 0;
+      const line = [point, ...by, placeOf(graph, node)];
+      return { node, line, cost, passages: passageSetOf(passagesAlong(line)) };
     });
-    return links;
   }
 
   const linksInSight = (point: Point): Link[] =>
@@ -71,13 +74,13 @@ export function createApproaches(graph: SeaGraph, lookout: Lookout): Approaches 
   function within(from: Approach, to: Approach) {
     if (arcNm(from.point, to.point) > HARBOUR_SIZE_NM) return undefined;
     const goal = pixelOf(to.point);
-    const limit = cheapestLink(from) + cheapestLink(to);
-    let line: Point[] | undefined;
-    flood(graph, from.point, (pixel, _cost, lineTo) => {
-      if (pixel === goal) line = lineTo(to.point);
-      return line ? 0 : limit;
+    const mostCost = cheapestLink(from) + cheapestLink(to);
+    const met = flood(graph, from.point, {
+      isGoal: pixel => pixel === goal,
+      mostCost,
+      spareCost: 0,
     });
-    return line;
+    return met.length > 0 ? [from.point, ...met[0].by, to.point] : undefined;
   }
 
   return {

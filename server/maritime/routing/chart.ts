@@ -47,7 +47,7 @@ export const centreOf = (x: number, y: number): LatLon => ({
 });
 
 export const pixelWidthNm = (y: number): number =>
-  PIXEL_HEIGHT_NM * Math.cos(centreOf(0, y).lat * RADIANS);
+  PIXEL_HEIGHT_NM * Math.cos(Math.min(NORTH, Math.abs(centreOf(0, y).lat)) * RADIANS);
 
 export const pixelNumber = (x: number, y: number): number => (y * WIDTH + wrapX(x)) | 0;
 

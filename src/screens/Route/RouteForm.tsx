@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatAgo } from '../../../domain/format';
+import { speedSchema } from '../../../domain/routes/figures';
 import { type Vessel, vesselTitle } from '../../../domain/vessels/vessel';
 import { Button, Inline, Notice, type QueryState, TextField } from '../../components/common';
 import { VesselPickerSheet } from '../../components/vessels/VesselPickerSheet';
@@ -60,6 +61,10 @@ export function RouteForm({ plan, query }: Props) {
   const { form, values, vessel } = plan;
   const offline = !useReachable() || isUnreachable(query.error);
   const refused = !!query.error && !offline && !query.isFetching;
+  // Shown at once, since no further digit mends a speed that is out of range.
+  const speedError = values.speedKn
+    ? speedSchema.safeParse(values.speedKn).error?.issues[0].message
+    : form.errorOf('speedKn');
   const numberField = (name: 'speedKn' | 'consumptionTPerDay') => ({
     ...form.field(name),
     value: values[name],
@@ -90,7 +95,7 @@ export function RouteForm({ plan, query }: Props) {
         />
       </Inline>
       <Inline gap="md" style={styles.pair}>
-        <TextField label="Speed" unit="kn" {...numberField('speedKn')} />
+        <TextField label="Speed" unit="kn" {...numberField('speedKn')} error={speedError} />
         <TextField
           label="Consumption"
           unit="t/day"

@@ -21,7 +21,7 @@ export function RouteScreen() {
   const origin = usePort(values.fromLocode);
   const destination = usePort(values.destLocode);
   const query = useRouteQuery(plan.request ?? skipToken);
-  const result = query.currentData;
+  const result = plan.revising && query.isFetching ? query.data : query.currentData;
 
   // Held by its passages, so that the choice outlasts a change of speed.
   const [chosenVia, setChosenVia] = useState<string>();

@@ -44,6 +44,7 @@ export function useRoutePlan() {
   const [request, setRequest] = useState<RouteRequest | undefined>(() =>
     initialValues.speedKn ? routeRequestSchema.safeParse(initialValues).data : undefined,
   );
+  const [revising, setRevising] = useState(false);
   const form = useForm({ schema: routeRequestSchema, initialValues, onSubmit: () => calculate() });
   const vessel = useVesselQuery(form.values.imo ?? skipToken).currentData;
   const teams = useTeamPerformance(vessel?.id);
@@ -63,6 +64,7 @@ export function useRoutePlan() {
   function calculate(change?: Partial<Values>): void {
     const values = withDefaults({ ...form.values, ...change });
     setRequest(routeRequestSchema.parse(values));
+    setRevising(change !== undefined);
     navigation.setParams(paramsOf(values));
   }
 
@@ -72,6 +74,8 @@ export function useRoutePlan() {
     vessel,
     usesTeamFigures: !!teams,
     request,
+    /** The request was changed from the results, which stay in view until the answer comes. */
+    revising,
     edit: () => setRequest(undefined),
     recalculateWith(name: 'speedKn' | 'lastPortLocode', value: string) {
       form.set(name, value);

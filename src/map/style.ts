@@ -6,7 +6,7 @@ import type {
 import type { FeatureCollection } from 'geojson';
 import { type BaseMap, LAND_MAX_ZOOM, SATELLITE_MAX_ZOOM } from '../../domain/map/baseMaps';
 import { INKS } from './inks';
-import { landLayers, placeNameLayers, seaLayers } from './layers/ground';
+import { landLayers, placeNameLayers, satelliteLayer, seaLayers } from './layers/ground';
 import { overlayLayers } from './layers/overlay';
 import { portAreaLayers, portLayers } from './layers/ports';
 import { featuredLayers, vesselLayers } from './layers/vessels';
@@ -42,15 +42,17 @@ export interface StyleChoices {
 
 function ownSources(serverUrl: string): Parts['sources'] {
   const tiles = (set: string) => [`${serverUrl}/map/tiles/${set}/{z}/{x}/{y}`];
+  const pictures = (set: string): SourceSpecification => ({
+    type: 'raster',
+    tiles: tiles(set),
+    maxzoom: SATELLITE_MAX_ZOOM,
+    tileSize: 256,
+  });
   return {
     land: { type: 'vector', tiles: tiles('land'), maxzoom: LAND_MAX_ZOOM },
     places: { type: 'vector', tiles: tiles('places'), maxzoom: LAND_MAX_ZOOM },
-    satellite: {
-      type: 'raster',
-      tiles: tiles('satellite'),
-      maxzoom: SATELLITE_MAX_ZOOM,
-      tileSize: 256,
-    },
+    satellite: pictures('satellite'),
+    'satellite-land': pictures('satellite-land'),
     ...Object.fromEntries(DATA_SOURCES.map(id => [id, { type: 'geojson', data: NOTHING }])),
   };
 }
@@ -68,8 +70,8 @@ export function buildStyle({
   const inks = INKS[baseMap];
   const satellite = baseMap === 'satellite';
   const provided = providerParts(provider);
-  const zoneLayers = zones?.layers ?? [];
-  const zonesUnderLand = provider ? [] : zoneLayers.filter(liesUnderLand);
+  const areas = [...(zones?.layers ?? []), ...portAreaLayers(inks)];
+  const underLand = provider ? [] : areas.filter(liesUnderLand);
   const providerHasNames = provided.layers.some(layer => layer.type === 'symbol');
   return {
     version: 8,
@@ -78,12 +80,13 @@ export function buildStyle({
     transition: { duration: 0 },
     sources: { ...ownSources(serverUrl), ...provided.sources, ...zones?.sources },
     layers: [
-      ...seaLayers(inks, satellite),
-      ...zonesUnderLand,
+      ...seaLayers(inks),
+      satelliteLayer('satellite', satellite),
+      ...underLand,
+      satelliteLayer('satellite-land', satellite && !!zones),
       ...landLayers(inks, satellite),
       ...provided.layers,
-      ...zoneLayers.filter(layer => !zonesUnderLand.includes(layer)),
-      ...portAreaLayers(inks),
+      ...areas.filter(layer => !underLand.includes(layer)),
       ...(providerHasNames ? [] : placeNameLayers(inks)),
       ...vesselLayers(inks),
       ...portLayers(inks),

@@ -36,6 +36,7 @@ function draw() {
     camera: { lat: 52, lon: 4, zoom: 6 },
     authorisation: { prefix: `${serverUrl}/`, header: 'Bearer secret' },
     pressableLayers: ['vessels'],
+    onDrawn: jest.fn(),
     onPress: jest.fn(),
     onCameraChange: jest.fn(),
   };

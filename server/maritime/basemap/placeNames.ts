@@ -54,7 +54,7 @@ function nameOfCountry(country: Countries['features'][number]): Feature | [] {
   const mainland = mainlandOf(country);
   const { lat, lon } = roomiestPoint(mainland);
   const degreesAcross = Math.sqrt(areaOf(mainland) / Math.cos(lat * RADIANS));
-  const fromZoom = Math.min(LATEST_NAME_ZOOM, Math.log2(42 / degreesAcross));
+  const fromZoom = Math.min(LATEST_NAME_ZOOM, Math.log2(32 / degreesAcross));
   return placeName(countryName(code), lat, lon, fromZoom);
 }
 

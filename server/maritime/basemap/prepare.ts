@@ -6,9 +6,9 @@ import { deserialize, serialize } from 'node:v8';
 import type { Log } from '../../core/log';
 
 /** Raise it whenever the tiles' content changes. */
-const EDITION = 1;
+const EDITION = 2;
 
-export const TILE_SETS = ['land', 'places', 'satellite'] as const;
+export const TILE_SETS = ['land', 'places', 'satellite', 'satellite-land'] as const;
 export type Basemap = Record<(typeof TILE_SETS)[number], Buffer[]>;
 
 const fileIn = (cacheDir: string) => join(cacheDir, `basemap-${EDITION}.bin`);
@@ -17,12 +17,14 @@ const fileIn = (cacheDir: string) => join(cacheDir, `basemap-${EDITION}.bin`);
 export async function prepareBasemap(cacheDir: string, log: Pick<Log, 'info'>): Promise<void> {
   if (existsSync(fileIn(cacheDir))) return;
   log.info('Drawing the base map, which is done once');
+  const { readGeography } = await import('./geography');
   const { cutLandTiles, cutPlaceTiles } = await import('./vectorTiles');
   const { cutSatelliteTiles } = await import('./satellite');
+  const geography = readGeography();
   const basemap: Basemap = {
-    land: cutLandTiles(),
+    land: cutLandTiles(geography),
     places: cutPlaceTiles(),
-    satellite: await cutSatelliteTiles(),
+    ...(await cutSatelliteTiles(geography.land)),
   };
   const unfinished = join(cacheDir, randomUUID());
   await mkdir(cacheDir, { recursive: true });

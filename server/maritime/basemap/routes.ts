@@ -36,7 +36,7 @@ export async function basemapFeature({ settings, log }: Services): Promise<Featu
     route(
       'GET /map/tiles/:set/:z/:x/:y',
       {
-        summary: 'A vector tile of the base map, or a JPEG of the satellite picture',
+        summary: 'A vector tile of the base map, or a WebP tile of the satellite picture',
         access: 'user',
         params: tileSchema,
         gives: PROTOBUF,
@@ -46,7 +46,7 @@ export async function basemapFeature({ settings, log }: Services): Promise<Featu
         const tile = inWorld && basemap[params.set][placeInPyramid(params)];
         if (!tile) throw notFound('Tile');
         response.set('Cache-Control', KEEP_A_WEEK);
-        if (params.set === 'satellite') response.type('jpeg').send(tile);
+        if (params.set.startsWith('satellite')) response.type('webp').send(tile);
         else sendGzipped(response, PROTOBUF, tile);
       },
     ),

@@ -1,6 +1,7 @@
+import type { MultiPolygon, Position } from 'geojson';
 import sharp from 'sharp';
 import { SATELLITE_MAX_ZOOM } from '../../../domain/map/baseMaps';
-import { latOfY } from '../../../domain/map/mercator';
+import { latOfY, xOfLon, yOfLat } from '../../../domain/map/mercator';
 import { pyramid } from './pyramid';
 
 const BLUE_MARBLE =
@@ -14,6 +15,7 @@ const SOURCE_ROWS = 8192;
 async function inMercator(): Promise<Buffer> {
   const source = await sharp(BLUE_MARBLE)
     .resize(SIDE, SOURCE_ROWS, { fit: 'fill' })
+    .ensureAlpha()
     .raw()
     .toBuffer();
   const rowBytes = source.length / SOURCE_ROWS;
@@ -24,16 +26,40 @@ async function inMercator(): Promise<Buffer> {
   return Buffer.concat(rows);
 }
 
-/** Every tile as a JPEG, in the pyramid's order. */
-export async function cutSatelliteTiles(): Promise<Buffer[]> {
-  const world = await inMercator();
+function landMask({ coordinates }: MultiPolygon): Buffer {
+  const pixel = ([lon, lat]: Position) =>
+    [xOfLon(lon), yOfLat(lat)].map(unit => Math.round(unit * SIDE)).join();
+  const outlines = coordinates
+    .flat()
+    .map(ring => ring.map(pixel).filter((corner, index, all) => corner !== all[index - 1]))
+    .filter(corners => corners.length > 3)
+    .map(corners => `M${corners.join(' ')}Z`);
+  return Buffer.from(
+    `<svg width="${SIDE}" height="${SIDE}"><path fill-rule="evenodd" d="${outlines.join('')}"/></svg>`,
+  );
+}
+
+const picture = (pixels: Buffer) =>
+  sharp(pixels, { raw: { width: SIDE, height: SIDE, channels: 4 } });
+
+function cutTiles(pixels: Buffer): Promise<Buffer[]> {
   const tiles = pyramid(SATELLITE_MAX_ZOOM).map(({ z, x, y }) => {
     const span = SIDE / 2 ** z;
-    return sharp(world, { raw: { width: SIDE, height: SIDE, channels: 3 } })
+    return picture(pixels)
       .extract({ left: x * span, top: y * span, width: span, height: span })
       .resize(TILE, TILE)
-      .jpeg({ quality: 85 })
+      .webp({ quality: 90 })
       .toBuffer();
   });
   return Promise.all(tiles);
+}
+
+/** WebP tiles in the pyramid's order: of the whole picture, and of its land alone. */
+export async function cutSatelliteTiles(land: MultiPolygon) {
+  const world = await inMercator();
+  const ashore = picture(world).composite([{ input: landMask(land), blend: 'dest-in' }]);
+  return {
+    satellite: await cutTiles(world),
+    'satellite-land': await cutTiles(await ashore.raw().toBuffer()),
+  };
 }

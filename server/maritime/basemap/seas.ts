@@ -2,7 +2,7 @@
 export const SEAS: [name: string, lat: number, lon: number, fromZoom: number][] = [
   ['North Atlantic Ocean', 29, -42, 0],
   ['South Atlantic Ocean', -27, -16, 0],
-  ['North Pacific Ocean', 27, -145, 0],
+  ['North Pacific Ocean', 27, -141, 0],
   ['South Pacific Ocean', -30, -125, 0],
   ['Indian Ocean', -22, 80, 0],
   ['Southern Ocean', -59, 70, 0],

@@ -3,7 +3,7 @@ import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import type { GeoJSON } from 'geojson';
 import { gzipSync } from 'node:zlib';
 import { LAND_MAX_ZOOM } from '../../../domain/map/baseMaps';
-import { readGeography } from './geography';
+import type { Geography } from './geography';
 import { readPlaceNames } from './placeNames';
 import { pyramid } from './pyramid';
 
@@ -52,5 +52,6 @@ function cutTiles(layers: Record<string, GeoJSON>, everywhere: Record<string, Ge
   });
 }
 
-export const cutLandTiles = (): Buffer[] => cutTiles(readGeography(), { sea: WHOLE_TILE });
+export const cutLandTiles = (geography: Geography): Buffer[] =>
+  cutTiles(geography, { sea: WHOLE_TILE });
 export const cutPlaceTiles = (): Buffer[] => cutTiles(readPlaceNames());

@@ -10,11 +10,19 @@ import { isStale } from '../vessels/describe';
 import { PointGrid, type Square, squaresOf } from './pointGrid';
 
 export const MAX_MARKERS = 7000;
+const SMALL_FLEET = 25_000;
 const OCEAN_GOING_M = 120;
 const ABOVE_ANY_KEY = 2 ** 31;
 
-/** Cells are 8 to 16 points wide, and a quarter of that in harbour, where ships lie side by side. */
-const cellDepthAt = (level: number) => (level > 12 ? 7 : 5);
+/**
+ * Cells are 8 to 16 points wide. They are finer in harbour, where ships lie side by side, and in a
+ * wide view of a small fleet, which would otherwise look empty.
+ */
+function cellDepth(level: number, fleetSize: number): number {
+  if (level > 12) return 7;
+  if (fleetSize > SMALL_FLEET || level > 5) return 5;
+  return level > 3 ? 6 : 7;
+}
 
 /** Live before stale, merchant ships first, then large ones. The key keeps the choice steady. */
 function rankOf({ key, particulars }: LiveVessel, stale: boolean): number {
@@ -89,7 +97,7 @@ export class FleetPicture {
   private thinned(square: Square): Thinned {
     const key = `${square.level} ${square.column} ${square.row}`;
     const thinned = this.squares.get(key) ?? {
-      points: this.grid.thin(square, cellDepthAt(square.level)),
+      points: this.grid.thin(square, cellDepth(square.level, this.size)),
       texts: [],
     };
     this.squares.set(key, thinned);

@@ -6,7 +6,7 @@ import { byZoom, textPaint } from './expressions';
 const fromTiles = (layer: string) => ({ source: 'land', 'source-layer': layer });
 
 /** Each tile brings its own sea, which hides the rough coastline wherever a tile has loaded. */
-export const seaLayers = (inks: Inks, satellite: boolean): LayerSpecification[] => [
+export const seaLayers = (inks: Inks): LayerSpecification[] => [
   { id: 'water', type: 'background', paint: { 'background-color': inks.water } },
   { id: 'rough-land', type: 'fill', source: 'coastline', paint: { 'fill-color': inks.land } },
   {
@@ -15,14 +15,15 @@ export const seaLayers = (inks: Inks, satellite: boolean): LayerSpecification[] 
     ...fromTiles('sea'),
     paint: { 'fill-color': inks.water, 'fill-antialias': false },
   },
-  {
-    id: 'satellite',
-    type: 'raster',
-    source: 'satellite',
-    layout: { visibility: satellite ? 'visible' : 'none' },
-    paint: { 'raster-opacity': byZoom([4, 1], [7.5, 0]) },
-  },
 ];
+
+export const satelliteLayer = (source: string, visible: boolean): LayerSpecification => ({
+  id: source,
+  type: 'raster',
+  source,
+  layout: { visibility: visible ? 'visible' : 'none' },
+  paint: { 'raster-opacity': byZoom([4, 1], [7.5, 0]) },
+});
 
 /** The satellite picture blurs close in, so the drawn land takes over from it. */
 export function landLayers(inks: Inks, satellite: boolean): LayerSpecification[] {
@@ -36,7 +37,7 @@ export function landLayers(inks: Inks, satellite: boolean): LayerSpecification[]
       layout: { 'line-join': 'bevel' },
       paint: {
         'line-color': inks.coast,
-        'line-width': byZoom([1, 1], [9, 2]),
+        'line-width': byZoom([1, 1.4], [9, 2.6]),
         'line-opacity': opacity,
       },
     },

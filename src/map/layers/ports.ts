@@ -10,6 +10,7 @@ const ifListed = (listed: string | number, other: string | number): ExpressionSp
   other,
 ];
 
+/** An approximate area shows on the water only. A known one may be a dock that is drawn as land. */
 export function portAreaLayers(inks: Inks): LayerSpecification[] {
   const colour: ExpressionSpecification = [
     'match',
@@ -18,24 +19,18 @@ export function portAreaLayers(inks: Inks): LayerSpecification[] {
     inks.anchorage,
     inks.berth,
   ];
-  return [
-    {
-      id: 'port-areas',
-      type: 'fill',
-      source: 'portAreas',
-      paint: { 'fill-color': colour, 'fill-opacity': ['case', ['get', 'approximate'], 0.03, 0.1] },
-    },
-    {
-      id: 'port-area-edges',
-      type: 'line',
-      source: 'portAreas',
-      paint: {
-        'line-color': colour,
-        'line-opacity': ['case', ['get', 'approximate'], 0.3, 0.8],
-        'line-dasharray': [4, 3],
-      },
-    },
-  ];
+  return [true, false].flatMap((approximate): LayerSpecification[] => {
+    const id = approximate ? 'approximate-areas' : 'port-areas';
+    const filter: ExpressionSpecification = ['==', ['get', 'approximate'], approximate];
+    const common = { source: 'portAreas', filter, metadata: { underLand: approximate } };
+    const edge = approximate
+      ? { 'line-opacity': 0.45, 'line-dasharray': [4, 3] }
+      : { 'line-opacity': 0.7 };
+    return [
+      { ...common, id, type: 'fill', paint: { 'fill-color': colour, 'fill-opacity': 0.08 } },
+      { ...common, id: `${id}-edges`, type: 'line', paint: { 'line-color': colour, ...edge } },
+    ];
+  });
 }
 
 export const portLayers = (inks: Inks): LayerSpecification[] => [
@@ -64,6 +59,6 @@ export const portLayers = (inks: Inks): LayerSpecification[] => [
       'text-padding': 8,
       'symbol-sort-key': ['get', 'order'],
     },
-    paint: textPaint(inks, inks.port),
+    paint: textPaint(inks),
   },
 ];

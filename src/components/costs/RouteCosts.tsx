@@ -4,19 +4,24 @@ import { newRatesSchema } from '../../../domain/costs/teamFigures';
 import { type CostedRoute, voyageCost } from '../../../domain/costs/voyageCost';
 import { useFailureBanner } from '../../hooks/useBanner';
 import { useSaveRatesMutation } from '../../store/costsApi';
+import { usePalette } from '../../styles';
 import { Button, Card, Inline, Notice, Row, Section, TextField, Toggle, Txt } from '../common';
 import { CostTable } from './CostTable';
 import { useAssumptions } from './useAssumptions';
+import { type CostDraft, useCostDraft } from './useCostDraft';
 
 interface Props {
   grade: Grade;
   /** The ports whose prices fill the fields. The first that has a grade's price gives it. */
   priceLocodes: readonly string[];
   variants: readonly CostedRoute[];
+  draft?: CostDraft;
 }
 
-export function RouteCosts({ grade, priceLocodes, variants }: Props) {
-  const { assumptions, figures, setMgoInEcas } = useAssumptions(grade, priceLocodes);
+export function RouteCosts({ grade, priceLocodes, variants, draft: given }: Props) {
+  const own = useCostDraft();
+  const draft = given ?? own;
+  const { assumptions, figures } = useAssumptions(grade, priceLocodes, draft);
   const [saveRates, saving] = useSaveRatesMutation();
   const showFailure = useFailureBanner();
   const { price, allowance, euro, hire, dues } = figures;
@@ -56,12 +61,16 @@ export function RouteCosts({ grade, priceLocodes, variants }: Props) {
           title="MGO inside ECAs"
           caption="Turn off for a ship that runs a scrubber."
           controls={
-            <Toggle label="MGO inside ECAs" value={assumptions.mgoInEcas} onChange={setMgoInEcas} />
+            <Toggle
+              label="MGO inside ECAs"
+              value={assumptions.mgoInEcas}
+              onChange={mgoInEcas => draft.change({ mgoInEcas })}
+            />
           }
         />
       )}
       {missing.length > 0 && <Notice title="Needed for a total" text={missing.join(', ')} />}
-      <Card>
+      <Card style={{ backgroundColor: usePalette().page }}>
         <CostTable grade={grade} routes={routes} />
         <Txt variant="caption" quiet>
           An estimate for the sea passage alone, without port costs, canal waiting time or extra

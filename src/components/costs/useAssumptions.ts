@@ -1,5 +1,4 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useState } from 'react';
 import type * as z from 'zod';
 import type { Grade } from '../../../domain/bunkers/grades';
 import { priceSchema } from '../../../domain/bunkers/prices';
@@ -8,6 +7,7 @@ import { type Assumptions, dollarsSchema } from '../../../domain/costs/voyageCos
 import { formatDay } from '../../../domain/format';
 import { usePortPricesQuery } from '../../store/bunkersApi';
 import { useQuotesQuery, useRatesQuery } from '../../store/costsApi';
+import type { CostDraft } from './useCostDraft';
 
 /** A figure that somebody has given, and who and when that was. */
 interface Known {
@@ -27,14 +27,12 @@ function usePricesAt(locode: string | undefined): (Known & { grade: Grade })[] {
 }
 
 /** Every figure behind a route's cost: what the user typed, else what is known, else nothing. */
-export function useAssumptions(grade: Grade, priceLocodes: readonly string[]) {
-  const [typed, setTyped] = useState<Partial<Record<string, string>>>({});
-  const [mgoInEcas, setMgoInEcas] = useState(true);
+export function useAssumptions(grade: Grade, priceLocodes: readonly string[], draft: CostDraft) {
   const prices = [...usePricesAt(priceLocodes[0]), ...usePricesAt(priceLocodes[1])];
   const rates = useRatesQuery().currentData?.rates;
 
   function figure(label: string, unit: string, schema: z.ZodType<number>, known?: Known | null) {
-    const text = typed[label] ?? String(known?.amount ?? '');
+    const text = draft.figures[label] ?? String(known?.amount ?? '');
     const read = text.trim() ? schema.safeParse(text) : undefined;
     const amount = read?.data ?? null;
     return {
@@ -47,7 +45,8 @@ export function useAssumptions(grade: Grade, priceLocodes: readonly string[]) {
         value: text,
         error: read?.error?.issues[0].message,
         hint: amount === known?.amount ? known.basis : undefined,
-        onChangeText: (next: string) => setTyped(before => ({ ...before, [label]: next })),
+        onChangeText: (next: string) =>
+          draft.change({ figures: { ...draft.figures, [label]: next } }),
       },
     };
   }
@@ -77,12 +76,12 @@ export function useAssumptions(grade: Grade, priceLocodes: readonly string[]) {
   };
   const assumptions: Assumptions = {
     grade,
-    mgoInEcas,
+    mgoInEcas: draft.mgoInEcas,
     priceUsdT: of => figures.price(of).amount,
     duesUsd: canal => figures.dues(canal).amount,
     hireUsdPerDay: figures.hire.amount,
     allowanceEur: figures.allowance.amount,
     usdPerEur: figures.euro.amount,
   };
-  return { assumptions, figures, setMgoInEcas };
+  return { assumptions, figures };
 }

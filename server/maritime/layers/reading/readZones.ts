@@ -52,7 +52,6 @@ export async function readZones(kind: LayerKind, files: string[], context: Impor
     const read = READERS[kind]({ features, spelling: spellingFrom(options) });
     const before = reading.zones.length;
     const timeOfFile = timeInName(features[0].fileName) ?? timeInName(name);
-    if (timeOfFile !== undefined) reading.times.push(timeOfFile);
     let passedOver = 0;
 
     for (const feature of features) {
@@ -62,7 +61,7 @@ export async function readZones(kind: LayerKind, files: string[], context: Impor
           passedOver++;
           continue;
         }
-        const { time, ...zone } = facts;
+        const { time = timeOfFile, ...zone } = facts;
         const ownTitle = titleOf(feature) ?? options.title;
         const title = ownTitle ?? zone.title;
         // A nameless patch of ice is not the same patch on the next chart.

@@ -9,8 +9,11 @@ const PLAIN_LETTERS: Record<string, string> = {
   Þ: 'TH',
 };
 
+const ALREADY_FOLDED = /^[A-Z0-9]+( [A-Z0-9]+)*$/;
+
 /** The form in which names are compared: upper case, no accents, no punctuation, single spaces. */
 export function foldName(text: string): string {
+  if (ALREADY_FOLDED.test(text)) return text;
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f'’`]/g, '')

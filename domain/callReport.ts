@@ -3,10 +3,9 @@ import { formatDuration, formatTimeAt } from './format';
 import { timeSchema } from './input';
 import { noteSchema } from './notes';
 import { type CallArea, type PortCall, portCallSchema } from './ports/calls';
-import { countryName } from './ports/countries';
 import { zoneOffsetAt } from './ports/localTime';
 import { type Task, taskSchema } from './tasks';
-import { formatMmsi, vesselSchema } from './vessels/vessel';
+import { vesselSchema } from './vessels/vessel';
 
 export const callReportSchema = portCallSchema
   .pick({ locode: true, portName: true, timeZone: true, visitAt: true })
@@ -90,11 +89,6 @@ export function staysOf({ calls, sailedAt, madeAt }: CallReport) {
   const label = sailedAt ? 'In port' : 'In port so far';
   return [{ label, value: lengthOf([whole], madeAt) }, ...parts];
 }
-
-export const identityOf = ({ vessel: { imo, mmsi, flag } }: CallReport): string =>
-  [imo && `IMO ${imo}`, mmsi && `MMSI ${formatMmsi(mmsi)}`, flag && countryName(flag)]
-    .filter(Boolean)
-    .join(' · ');
 
 export const outcomeOf = (task: Task, report: CallReport): string =>
   task.completedAt

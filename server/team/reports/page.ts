@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import {
   type CallReport,
-  identityOf,
   localTime,
   movementsOf,
   outcomeOf,
@@ -10,7 +9,7 @@ import {
   utcTime,
 } from '../../../domain/callReport';
 import type { Note } from '../../../domain/notes';
-import { vesselTitle } from '../../../domain/vessels/vessel';
+import { vesselIdentity, vesselTitle } from '../../../domain/vessels/vessel';
 import type { MediaStore } from '../../core/media';
 import { thumbnailOf } from '../media/attachments';
 import { html } from './markup';
@@ -33,7 +32,7 @@ function heading(report: CallReport) {
       <p class="ends"><span class="kind">Port call report</span> <b>${report.teamName}</b></p>
       <h1>${title} (${report.locode})</h1>
       <p class="ends quiet">
-        <span>${identityOf(report)}</span> <span>Made ${utcTime(report.madeAt)}</span>
+        <span>${vesselIdentity(report.vessel)}</span> <span>Made ${utcTime(report.madeAt)}</span>
       </p>
     </header>
     <dl>${stays}</dl>`;

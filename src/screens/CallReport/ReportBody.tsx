@@ -1,6 +1,5 @@
 import {
   type CallReport,
-  identityOf,
   localTime,
   movementsOf,
   outcomeOf,
@@ -8,6 +7,7 @@ import {
   staysOf,
 } from '../../../domain/callReport';
 import { countOf } from '../../../domain/text';
+import { vesselIdentity } from '../../../domain/vessels/vessel';
 import {
   Card,
   DetailRow,
@@ -82,7 +82,7 @@ export function ReportBody(props: Props) {
   return (
     <>
       <Txt selectable variant="small" quiet>
-        {identityOf(report)}
+        {vesselIdentity(report.vessel)}
       </Txt>
       <FigureGrid>
         {staysOf(report).map(stay => (

@@ -20,7 +20,7 @@ const through = <Part>(
   columns: TableColumn<Part>[],
   partOf: (item: ListItem) => Part | undefined,
 ) =>
-  columns.map((column): ItemColumn => ({
+  columns.map(({ sortBy, ...column }): ItemColumn => ({
     ...column,
     cell(item) {
       const part = partOf(item);

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { formatFieldValue } from '../../../domain/fields';
 import type {
   Candidate,
   Picks,

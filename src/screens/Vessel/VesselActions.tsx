@@ -1,14 +1,11 @@
 import { useState } from 'react';
 import type { NamedSubject } from '../../../domain/subjects';
-import { Icon, Inline, Touch, Txt } from '../../components/common';
+import { ActionTiles } from '../../components/ActionTiles';
 import { AddToListSheet } from '../../components/lists/AddToListSheet';
 import type { HeaderAction } from '../../components/Screen';
 import { useScreenNavigation } from '../../hooks/useScreen';
-import { radius, space, themedStyles, usePalette } from '../../styles';
 
 export function VesselActions({ subject }: { subject: NamedSubject }) {
-  const styles = useStyles();
-  const { ink } = usePalette().tones.info;
   const { navigate } = useScreenNavigation();
   const [listing, setListing] = useState(false);
   const vesselId = subject.subjectId;
@@ -33,30 +30,9 @@ export function VesselActions({ subject }: { subject: NamedSubject }) {
   ];
 
   return (
-    <Inline style={styles.row}>
-      {actions.map(({ label, icon, onPress }) => (
-        <Touch key={label} onPress={onPress} style={styles.action}>
-          <Icon name={icon} colour={ink} />
-          <Txt variant="tag" colour={ink} style={styles.label}>
-            {label}
-          </Txt>
-        </Touch>
-      ))}
+    <>
+      <ActionTiles actions={actions} />
       {listing && <AddToListSheet subject={subject} onClose={() => setListing(false)} />}
-    </Inline>
+    </>
   );
 }
-
-const useStyles = themedStyles(palette => ({
-  row: { alignItems: 'stretch' },
-  action: {
-    flex: 1,
-    alignItems: 'center',
-    gap: 2,
-    paddingVertical: space.sm,
-    paddingHorizontal: 2,
-    borderRadius: radius.card,
-    backgroundColor: palette.tones.info.tint,
-  },
-  label: { textAlign: 'center' },
-}));

@@ -12,6 +12,12 @@ export const speedSchema = decimalBetween(
   `Enter a speed between ${SLOWEST_KN} and ${FASTEST_KN} kn`,
 );
 
+export const consumptionSchema = decimalBetween(
+  0.1,
+  1000,
+  'Enter a consumption between 0.1 and 1,000 t/day',
+);
+
 export const defaultSpeed = (currentKn: number | null | undefined): number =>
   speedSchema.safeParse(currentKn).data ?? USUAL_KN;
 

@@ -4,7 +4,7 @@ import { latLonSchema } from '../geo';
 import { decimalBetween, timeSchema } from '../input';
 import { routeWarningSchema } from '../layers/layer';
 import { etsSchema } from './ets';
-import { speedSchema } from './figures';
+import { consumptionSchema, speedSchema } from './figures';
 import { passageIdSchema } from './passages';
 
 const locode = z.string().max(16).optional();
@@ -29,7 +29,7 @@ export const routeRequestSchema = z
     destLocode: locode,
     to: latLonSchema.optional(),
     speedKn: speedSchema.optional().describe('By default her current speed, otherwise 12'),
-    consumptionTPerDay: decimalBetween(0.1, 1000, 'Enter a consumption between 0.1 and 1,000 t/day')
+    consumptionTPerDay: consumptionSchema
       .optional()
       .describe('By default what is typical of her sub-segment at that speed'),
     grade: gradeSchema.default('VLSFO'),

@@ -24,29 +24,33 @@ const MOST_ROUTES = 3;
 const MOST_TRIES = 5;
 const SAME_PLACE_NM = 0.1;
 
-const CANAL = 2.75;
-const STRAIT = 1.3;
+// How many more miles a way round may be, given the length of the route through.
+const roundContinent = (nm: number) => 1.75 * nm;
+const roundPeninsula = (nm: number) => Math.min(1.75 * nm, 600);
+const byOtherOcean = (nm: number) => 0.3 * nm;
+const roundIsland = (nm: number) => Math.min(0.3 * nm, 900);
+const roundBritain = (nm: number) => Math.min(0.1 * nm, 400);
 
-/** The passages that have a way round, and how many times the shortest route that may be. */
-const WORTH_A_DETOUR: Partial<Record<PassageId, number>> = {
-  suez: CANAL,
-  panama: CANAL,
-  kiel: CANAL,
-  corinth: CANAL,
-  'northern-sea-route': CANAL,
-  'northwest-passage': CANAL,
-  'cape-of-good-hope': STRAIT,
-  magellan: STRAIT,
-  'cape-horn': STRAIT,
-  malacca: STRAIT,
-  sunda: STRAIT,
-  torres: STRAIT,
-  sound: STRAIT,
-  'great-belt': STRAIT,
-  'little-belt': CANAL,
-  canso: CANAL,
-  dover: 1.1,
-  'cape-leeuwin': 1.1,
+/** The passages that have a way round. */
+const DETOURS: Partial<Record<PassageId, (nm: number) => number>> = {
+  suez: roundContinent,
+  panama: roundContinent,
+  'northern-sea-route': roundContinent,
+  'northwest-passage': roundContinent,
+  kiel: roundPeninsula,
+  corinth: roundPeninsula,
+  canso: roundPeninsula,
+  'little-belt': roundPeninsula,
+  'cape-of-good-hope': byOtherOcean,
+  'cape-horn': byOtherOcean,
+  magellan: byOtherOcean,
+  'cape-leeuwin': roundIsland,
+  malacca: roundIsland,
+  sunda: roundIsland,
+  torres: roundIsland,
+  sound: roundIsland,
+  'great-belt': roundIsland,
+  dover: roundBritain,
 };
 
 export const unroutable = (code: string, message: string) => new Refusal(422, code, message);
@@ -86,14 +90,15 @@ export function findAlternatives(pilot: Pilot, voyage: Voyage): Alternatives {
   const shortest = routeThatFits({ closed: voyage.closed });
   if (!shortest) throw noRoute(leftOut);
   const found = [{ route: shortest, closed: voyage.closed }];
+  const longestNm = shortest.distanceNm + roundContinent(shortest.distanceNm);
   let tries = 0;
   for (const known of found) {
     for (const passage of PASSAGE_IDS.filter(id => known.route.via.includes(id))) {
-      const stretch = WORTH_A_DETOUR[passage];
-      if (!stretch || found.length === MOST_ROUTES || tries++ >= MOST_TRIES) continue;
+      const detour = DETOURS[passage];
+      if (!detour || found.length === MOST_ROUTES || tries++ >= MOST_TRIES) continue;
       const inTheWay = passageSetOf([passage]);
       const closed = known.closed | inTheWay;
-      const mostNm = Math.min(known.route.distanceNm * stretch, shortest.distanceNm * CANAL);
+      const mostNm = Math.min(known.route.distanceNm + detour(known.route.distanceNm), longestNm);
       const route = routeThatFits({ closed, inTheWay, mostNm });
       if (
         route &&

@@ -72,6 +72,7 @@ export function RouteResults({ plan, result, heading = 'Route', chosen, onChoose
         <SaveToNote vessel={plan.vessel} text={routeNote(heading, result, variant, format)} />
       )}
       <RouteCosts
+        draft={plan.costDraft}
         grade={result.grade}
         priceLocodes={[result.fromLocode, result.destLocode].filter(locode => locode !== null)}
         variants={toBeCosted(result)}

@@ -5,6 +5,7 @@ import { type Burn, consumptionAt, typicalBurn } from '../../../domain/routes/co
 import { defaultSpeed, speedSchema } from '../../../domain/routes/figures';
 import { PASSAGE_IDS } from '../../../domain/routes/passages';
 import { type RouteRequest, routeRequestSchema } from '../../../domain/routes/route';
+import { useCostDraft } from '../../components/costs/useCostDraft';
 import { useTeamPerformance } from '../../components/costs/useTeamPerformance';
 import { useForm } from '../../hooks/useForm';
 import { type ScreenParams, useScreenNavigation, useScreenParams } from '../../hooks/useScreen';
@@ -72,6 +73,7 @@ export function useRoutePlan() {
     form,
     values: withDefaults(form.values),
     vessel,
+    costDraft: useCostDraft(vessel?.id),
     usesTeamFigures: !!teams,
     request,
     /** The request was changed from the results, which stay in view until the answer comes. */

@@ -58,6 +58,7 @@ export class CallChange {
     Object.assign(this.state, NEVER_IN_PORT, {
       lastLocode: latest.locode,
       lastDepartedAt: (latest.departure ?? moment).at,
+      lastDepartedNotBefore: (latest.departure ?? moment).notBefore,
       latest: undefined,
       spot: undefined,
     });

@@ -1,8 +1,6 @@
 import type { LatLon } from '../../../domain/geo';
 import type { CallArea } from '../../../domain/ports/calls';
 
-export type { CallArea };
-
 export interface Moment {
   at: number;
   /** After a gap in reports, it happened between this time and `at`. */
@@ -27,6 +25,8 @@ export interface Call {
 export interface Spot extends LatLon {
   /** What her navigational status said there. */
   reported: CallArea | null;
+  /** It was in no port's area at the time. */
+  inOpenWater?: true;
 }
 
 export interface CallState {
@@ -41,6 +41,7 @@ export interface CallState {
   /** The port of the last visit that ended. */
   lastLocode: string | null;
   lastDepartedAt: number | null;
+  lastDepartedNotBefore?: number | null;
 
   /** The latest call of the visit in progress. */
   latest?: Call;

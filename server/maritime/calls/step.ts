@@ -1,63 +1,39 @@
 import { distanceNm, METRES_PER_NM } from '../../../domain/geo';
-import { HOUR, MINUTE } from '../../../domain/time';
-import { AT_ANCHOR, MOORED } from '../../../domain/vessels/status';
+import type { CallArea } from '../../../domain/ports/calls';
+import { MINUTE } from '../../../domain/time';
 import { STALE_AFTER_MS } from '../../../domain/vessels/vessel';
 import type { Place, PortWaters } from '../ports/waters';
 import type { Fix } from '../tracking/liveVessel';
 import { CallChange } from './change';
-import type { Arrival, Call, CallArea, CallState, Moment, Spot } from './state';
+import {
+  hasNewStatus,
+  isAfterGap,
+  isAtRest,
+  isLeap,
+  isSlow,
+  isUnderWay,
+  type Leg,
+  momentOf,
+  placeOf,
+  spotOf,
+} from './leg';
+import type { Arrival, Call, CallState, Spot } from './state';
 
-const SLOW_KN = 1;
 /** A ship may swing this far from her spot, or out of her area, and still lie there. */
 const SWING_NM = 500 / METRES_PER_NM;
 /** Where no outline says where a berth or anchorage ends, it ends this far from her spot. */
 const REACH_NM: Record<CallArea, number> = { berth: 1, anchorage: 2 };
 const SETTLED_AFTER_MS = 45 * MINUTE;
-const GAP_MS = HOUR;
-
-interface Leg {
-  from: Fix;
-  to: Fix;
-  waters: PortWaters;
-}
 
 /** The state during a visit. */
 type Visit = CallState & { latest: Call; spot: Spot };
 
 const isVisit = (state: CallState | null): state is Visit => !!state?.latest && !!state.spot;
-const isSlow = ({ sogKn }: Fix) => sogKn !== null && sogKn < SLOW_KN;
-const isUnderWay = ({ sogKn }: Fix) => sogKn !== null && sogKn >= SLOW_KN;
-const isAtRest = ({ from, to }: Leg) =>
-  isSlow(to) && isSlow(from) && distanceNm(from, to) <= REACH_NM.berth;
-
-function reportedArea({ navStatus }: Fix): CallArea | null {
-  if (navStatus === MOORED) return 'berth';
-  return navStatus === AT_ANCHOR ? 'anchorage' : null;
-}
-
-const spotOf = (fix: Fix): Spot => ({ lat: fix.lat, lon: fix.lon, reported: reportedArea(fix) });
-
-const momentOf = ({ from, to }: Leg): Moment => ({
-  at: to.at,
-  notBefore: to.at - from.at > GAP_MS ? from.at : null,
-});
 
 const arrivalOf = (state: CallState | null, { from }: Leg): Arrival =>
   state?.sighting?.at === from.at
     ? state.sighting
     : { at: from.at, notBefore: null, firstSeen: false };
-
-/** Whether two reports in a row give a status that she had not yet given at this spot. */
-function hasNewStatus(spot: Spot, { from, to }: Leg): boolean {
-  const reported = reportedArea(to);
-  return reported !== null && reported !== spot.reported && reported === reportedArea(from);
-}
-
-/** The place that both reports of a ship at rest lie in. */
-function placeOf({ from, to, waters }: Leg): Place | undefined {
-  const place = waters.placeAt(to, reportedArea(to));
-  return place && waters.harbour(place.locode)?.holds(from) ? place : undefined;
-}
 
 function atSea(state: CallState | null, leg: Leg): CallChange | undefined {
   const { to, waters } = leg;
@@ -70,12 +46,14 @@ function atSea(state: CallState | null, leg: Leg): CallChange | undefined {
   if (!place && onSpot && !hasNewStatus(spot, leg)) return undefined;
   const change = new CallChange(state);
   // Her spot was in no area when she stopped. If it is now, the area came to her.
-  if (place && spot && waters.placeAt(spot, spot.reported)) {
+  if (place && spot?.inOpenWater && waters.placeAt(spot, spot.reported)) {
     change.open(place, { ...arrivalOf(state, leg), firstSeen: true }).withoutFacts();
   } else if (place) {
     change.open(place, arrivalOf(state, leg));
   }
-  return change.restAt(spotOf(to), to.at);
+  const rest = spotOf(leg);
+  const isOutside = !place && !waters.placeAt(rest, rest.reported);
+  return change.restAt(isOutside ? { ...rest, inOpenWater: true } : rest, to.at);
 }
 
 /** Tells a real shift between berth and anchorage from a first guess that was wrong. */
@@ -91,9 +69,9 @@ function resettle(visit: Visit, leg: Leg, moved: boolean): CallChange {
   const { latest, spot, movedOff } = visit;
   const change = new CallChange(visit);
   const place = placeOf(leg);
-  const rest = spotOf(leg.to);
+  const rest = spotOf(leg);
   // Swinging over a boundary, or towards the shore, changes nothing.
-  const hasCause = place?.outlined ? moved : movedOff !== undefined || hasNewStatus(spot, leg);
+  const hasCause = place?.outlined ? moved : (moved && !!movedOff) || hasNewStatus(spot, leg);
   if (!place || !hasCause || place.area === latest.area) {
     return change.restAt({ ...rest, reported: rest.reported ?? spot.reported }, leg.to.at);
   }
@@ -119,23 +97,27 @@ function lying(visit: Visit, leg: Leg): CallChange | undefined {
   const gone = outlined
     ? !harbour?.outlines(latest.area, to, margin)
     : offNm > REACH_NM[latest.area] || (moved && !harbour?.holds(to, margin));
-  if (gone) return new CallChange(visit).close(latest, movedOff ?? momentOf(leg));
+  if (gone && !isLeap(leg)) return new CallChange(visit).close(latest, movedOff ?? momentOf(leg));
   if (isAtRest(leg)) return resettle(visit, leg, moved);
-  if (outlined || !moved || movedOff) return undefined;
+  const mayBeLeaving = gone || (moved && !outlined);
+  if (!mayBeLeaving || movedOff) return undefined;
   return new CallChange(visit).note({ movedOff: momentOf(leg) });
 }
 
-function hasLeftPort({ latest, spot }: Visit, { from, to, waters }: Leg): boolean {
+function hasLeftPort({ latest, spot }: Visit, leg: Leg): boolean {
+  const { from, to, waters } = leg;
   const harbour = waters.harbour(latest.locode);
   if (!harbour || to.at - from.at > STALE_AFTER_MS) return true;
   const inbound = latest.area === 'anchorage' && harbour.isNearer(to, spot);
-  return !inbound && !harbour.surrounds(to);
+  return !inbound && !harbour.surrounds(to) && !isLeap(leg);
 }
 
+/** `begun` is the change that closed her call on this same report. */
 function shifting(visit: Visit, leg: Leg, begun?: CallChange): CallChange | undefined {
   const change = () => begun ?? new CallChange(visit);
-  const place = !begun && isAtRest(leg) && placeOf(leg);
-  if (place) return change().open(place, arrivalOf(visit, leg)).restAt(spotOf(leg.to), leg.to.at);
+  const leftBefore = (visit.latest.departure?.at ?? 0) <= leg.from.at;
+  const place = leftBefore && isAtRest(leg) && placeOf(leg);
+  if (place) return change().open(place, arrivalOf(visit, leg)).restAt(spotOf(leg), leg.to.at);
   return hasLeftPort(visit, leg) ? change().endVisit(momentOf(leg)) : begun;
 }
 
@@ -165,7 +147,7 @@ export function stepCall(
 ): CallChange | undefined {
   if (!state?.spot && !isSlow(to)) return undefined;
   const change = from ? advance(state, { from, to, waters }) : undefined;
-  if (!isSlow(to) || (from && to.at - from.at <= GAP_MS)) return change;
+  if (!isSlow(to) || (from && !isAfterGap(from, to))) return change;
 
   const after = change?.state ?? state;
   const mayArrive = !after?.area || after.movedOff !== undefined;

@@ -57,17 +57,10 @@ function withImported(ports: Port[], imported: ImportedPort[]): Port[] {
 }
 
 function areasOf(catalogue: PortCatalogue, stored: StoredArea[]): Area[] {
-  // A port that an import moved keeps its built-in waters too.
-  const moved = builtIn().ports.filter(port => {
-    const now = catalogue.find(port.locode);
-    return now?.lat !== port.lat || now.lon !== port.lon;
+  const listedPoints = catalogue.ports.map(({ locode, lat, lon, parentLocode, rank }) => {
+    const radiusNm = parentLocode ? TERMINAL_RADIUS_NM : RADIUS_NM[rank - 1];
+    return { locode, lat, lon, radiusNm, kind: 'mixed' as const };
   });
-  const listedPoints = [...catalogue.ports, ...moved].map(
-    ({ locode, lat, lon, parentLocode, rank }) => {
-      const radiusNm = parentLocode ? TERMINAL_RADIUS_NM : RADIUS_NM[rank - 1];
-      return { locode, lat, lon, radiusNm, kind: 'mixed' as const };
-    },
-  );
   const circles = [...listedPoints, ...builtIn().centres].map(circle => ({
     ...circle,
     source: 'approximate' as const,

@@ -3,7 +3,7 @@ import { groupBy } from '../../../domain/groupBy';
 import { MINOR_RANK, type Port, trafficLocode } from '../../../domain/ports/port';
 import { foldName } from '../../../domain/text';
 import { minorPort } from './builtIn';
-import { localCode } from './codes';
+import { isLocalCode, localCode } from './codes';
 import type { PortDirectory } from './directory';
 import type { ListedPort } from './portFiles';
 
@@ -12,6 +12,8 @@ const SAME_NAME_NM = 30;
 const SAME_CODE_NM = 10;
 /** Nearer than this, two entries are one port whatever they are called. */
 const SAME_PLACE_NM = 0.5;
+/** A minor port takes the listed position when that is this near. Further off, it is the town's. */
+const CORRECTION_NM = 2;
 
 export type Outcome = 'added' | 'merged' | 'skipped' | { refused: string };
 
@@ -60,7 +62,11 @@ export class PortMerger {
   private matchNearby({ country, names, position, isReference }: ListedPort): Port | undefined {
     const folded = names.map(foldName);
     const ports = this.byCountry.get(country) ?? [];
-    if (!position) return isReference ? ports.find(port => this.isNamed(port, folded)) : undefined;
+    if (!position) {
+      const named = ports.filter(port => this.isNamed(port, folded));
+      const lacksCode = (port: Port) => isLocalCode(port.locode) && port.aliasCodes.length === 0;
+      return named.length === 1 && (isReference || lacksCode(named[0])) ? named[0] : undefined;
+    }
     const near = ports
       .filter(port => distanceNm(port, position) <= SAME_NAME_NM)
       .sort((a, b) => distanceNm(a, position) - distanceNm(b, position));
@@ -72,7 +78,7 @@ export class PortMerger {
 
   private merge(port: Port, { code, names, position }: ListedPort) {
     const mayMove = port.rank === MINOR_RANK && code === port.locode && !this.changed.has(port);
-    if (mayMove && position && distanceNm(port, position) <= SAME_CODE_NM) {
+    if (mayMove && position && distanceNm(port, position) <= CORRECTION_NM) {
       Object.assign(port, position);
     }
     if (code && !this.byCode.has(code)) port.aliasCodes.push(code);

@@ -56,6 +56,15 @@ const UNECE_HEADINGS =
   'Change Country Location Name NameWoDiacritics Subdivision Function Status Date IATA Coordinates Remarks'.split(
     ' ',
   );
+/** Names in the World Port Index that ISO 3166 does not have. */
+const WPI_COUNTRIES = new Map([
+  ['Burma', 'MM'],
+  ['Federated States of Micronesia', 'FM'],
+  ['Johnson Atoll', 'UM'],
+  ['Midway Islands', 'UM'],
+  ['Sint Maarten', 'SX'],
+  ['Wake Island', 'UM'],
+]);
 const FUNCTIONS = /^[0-9B-]{8}$/;
 const COORDINATES = /^(\d\d)([0-5]\d)([NS]) ?(\d{3})([0-5]\d)([EW])$/i;
 
@@ -70,7 +79,7 @@ function readPosition(row: Row<Column>): LatLon | null {
   }
   if (lat === null || lon === null || (lat === 0 && lon === 0)) return null;
   if (Math.abs(lat) <= 90 && Math.abs(lon) <= 180) return { lat, lon };
-  throw new BadRow('the position is not on the globe', `${lat}, ${lon}`);
+  throw new BadRow('the position is not on the globe', text ?? `${lat}, ${lon}`);
 }
 
 /** "Gent (Ghent)" and "Godhavn = Qeqertarsuaq" are two names each; "Kure, Hiroshima" is one. */
@@ -108,7 +117,7 @@ function readPort(row: Row<Column>, table: Table<Column>): ListedPort | undefine
   if (code.length > 2 && !isLocode(code)) throw new BadRow('the code is no UN/LOCODE', code);
   return {
     code: isLocode(code) ? code : null,
-    country: code.slice(0, 2) || parseFlag(country) || '',
+    country: code.slice(0, 2) || parseFlag(country) || WPI_COUNTRIES.get(country) || '',
     names: readNames(row),
     position: readPosition(row),
     rank: /^(l|m|large|medium)$/i.test(row.text('size') ?? '') ? MINOR_RANK - 1 : MINOR_RANK,

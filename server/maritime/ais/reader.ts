@@ -22,13 +22,11 @@ export class NmeaReader {
   /** `receivedAt` is the time of those reports that carry none of their own. */
   write(chunk: Buffer, receivedAt: number): void {
     const bytes = this.rest.length > 0 ? Buffer.concat([this.rest, chunk]) : chunk;
+    const ending = chunk.includes(LF) ? LF : CR;
     let start = 0;
-    for (let index = this.rest.length; index < bytes.length; index++) {
-      const byte = bytes[index];
-      if (byte > CR || (byte !== LF && byte !== CR)) continue;
-      if (index > start) this.readLine(bytes, start, index, receivedAt);
-      if (byte === LF) this.line++;
-      start = index + 1;
+    for (let end: number; (end = bytes.indexOf(ending, start)) >= 0; start = end + 1) {
+      this.readLine(bytes, start, bytes[end - 1] === CR ? end - 1 : end, receivedAt);
+      if (ending === LF) this.line++;
     }
     this.overflowed ||= bytes.length - start > MAX_LINE_BYTES;
     this.rest = Buffer.from(bytes.subarray(Math.max(start, bytes.length - MAX_LINE_BYTES)));

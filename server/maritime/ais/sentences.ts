@@ -6,6 +6,7 @@ import type { ReportSink } from './reports';
 import { Stamp } from './stamp';
 
 const BANG = 0x21;
+const HASH = 0x23;
 const DOLLAR = 0x24;
 const STAR = 0x2a;
 const COMMA = 0x2c;
@@ -39,6 +40,7 @@ export class SentenceParser {
   }
 
   readLine(bytes: Buffer, start: number, end: number, receivedAt: number): void {
+    if (bytes[start] === HASH) return this.sink.refuse('not_ais');
     let understood = false;
     let stray = false;
     for (let index = start; index < end;) {

@@ -2,7 +2,6 @@ import type { StaticReport, VoyageData } from '../ais/reports';
 import type { TrackedVessel } from './trackedVessel';
 
 const MAX_FORMER_NAMES = 20;
-const PLAIN_FIELDS = ['callSign', 'shipType', 'loaM', 'beamM'] as const;
 
 export function addFormerNames(vessel: TrackedVessel, names: (string | null)[]): void {
   const all = [...new Set([...vessel.formerNames, ...names])];
@@ -11,9 +10,7 @@ export function addFormerNames(vessel: TrackedVessel, names: (string | null)[]):
     .slice(-MAX_FORMER_NAMES);
 }
 
-// Each of these answers whether it changed the vessel.
-
-/** A first name is believed; another takes two reports that match. */
+/** A first name is believed; another takes two reports that match. True when it changed. */
 export function takeName(vessel: TrackedVessel, name: string | null): boolean {
   if (name === null) return false;
   const former = vessel.name;
@@ -25,7 +22,7 @@ export function takeName(vessel: TrackedVessel, name: string | null): boolean {
   return true;
 }
 
-type PlainFields = Pick<StaticReport, (typeof PLAIN_FIELDS)[number]>;
+type PlainFields = Pick<StaticReport, 'callSign' | 'shipType' | 'loaM' | 'beamM'>;
 
 /** Values from an old report only fill what is unknown. */
 export function takePlainFields(
@@ -33,14 +30,18 @@ export function takePlainFields(
   given: PlainFields,
   isOld: boolean,
 ): boolean {
-  let changed = false;
-  for (const field of PLAIN_FIELDS) {
-    const value = given[field];
-    if (value === null || value === vessel[field] || (isOld && vessel[field] !== null)) continue;
-    Object.assign(vessel, { [field]: value });
-    changed = true;
-  }
-  return changed;
+  const { callSign, shipType, loaM, beamM } = vessel;
+  const [newer, older] = isOld ? [vessel, given] : [given, vessel];
+  vessel.callSign = newer.callSign ?? older.callSign;
+  vessel.shipType = newer.shipType ?? older.shipType;
+  vessel.loaM = newer.loaM ?? older.loaM;
+  vessel.beamM = newer.beamM ?? older.beamM;
+  return (
+    callSign !== vessel.callSign ||
+    shipType !== vessel.shipType ||
+    loaM !== vessel.loaM ||
+    beamM !== vessel.beamM
+  );
 }
 
 export function takeVoyageData(vessel: TrackedVessel, given: VoyageData): boolean {

@@ -1,12 +1,13 @@
 import type { Fix } from './liveVessel';
 import type { Roster } from './roster';
-import type { TrackedVessel } from './trackedVessel';
+import { resetFix, type TrackedVessel } from './trackedVessel';
 
 /** What has been done to the fleet in memory and is yet to be stored. */
 export class FleetChanges {
   readonly saved = new Set<TrackedVessel>();
-  /** With the position that each had before. */
-  readonly moved = new Map<TrackedVessel, Fix | null>();
+  /** Lists, since a map is too slow for every report. */
+  readonly moved: TrackedVessel[] = [];
+  private readonly movedFrom: (Fix | null)[] = [];
 
   constructor(
     readonly roster: Roster,
@@ -14,7 +15,7 @@ export class FleetChanges {
   ) {}
 
   get isEmpty(): boolean {
-    return this.saved.size === 0 && this.moved.size === 0;
+    return this.saved.size === 0 && this.moved.length === 0;
   }
 
   create(imo: number | null, mmsi: number | null): TrackedVessel {
@@ -35,8 +36,15 @@ export class FleetChanges {
   }
 
   place(vessel: TrackedVessel, fix: Fix): void {
-    if (!this.moved.has(vessel)) this.moved.set(vessel, vessel.fix);
+    if (this.moved.at(vessel.movedSlot) !== vessel) {
+      vessel.movedSlot = this.moved.push(vessel) - 1;
+      this.movedFrom.push(vessel.fix);
+    }
     vessel.fix = fix;
+  }
+
+  undoMoves(): void {
+    this.moved.forEach((vessel, index) => resetFix(vessel, this.movedFrom[index]));
   }
 
   merge(vessel: TrackedVessel, hull: TrackedVessel): void {

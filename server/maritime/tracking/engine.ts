@@ -54,6 +54,7 @@ export class Engine {
       store,
       watchers,
       refuse: refusals.add,
+      onWrite: () => this.intake.admitMore(),
       onCommit: (reports, positionsStored) => {
         countBatch(reports, positionsStored, now());
         this.packer.wrote(positionsStored);
@@ -105,6 +106,7 @@ export class Engine {
       this.delivery = undefined;
       delivery.waiting.forEach(resolve => resolve());
     }
+    this.intake.admitMore();
     if (!isTracker || this.follower.isAwaited) await this.follower.follow();
   }
 

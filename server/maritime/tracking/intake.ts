@@ -47,7 +47,11 @@ export class Intake implements FeedSink {
   take(): Delivery {
     const taken = this.next;
     this.next = emptyDelivery();
-    this.blocked.splice(0).forEach(resume => resume());
     return taken;
+  }
+
+  /** Best called as the database sets to work, so that decoding fills the wait. */
+  admitMore(): void {
+    this.blocked.splice(0).forEach(resume => resume());
   }
 }

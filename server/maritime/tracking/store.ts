@@ -16,7 +16,7 @@ import {
   type VesselRow,
 } from './queries';
 import { Roster } from './roster';
-import { NOTHING_BROADCAST, setBroadcast, type TrackedVessel } from './trackedVessel';
+import { NOTHING_BROADCAST, resetFix, setBroadcast, type TrackedVessel } from './trackedVessel';
 
 /** The signal that the stored fleet has changed, or that reports wait in the inbox. */
 export const FLEET_CHANGED = 'fleet';
@@ -71,28 +71,25 @@ export class FleetStore {
   }
 
   async write(tx: Transaction, changes: FleetChanges): Promise<void> {
-    const revision = await nextRevision(tx);
+    const revision = this.revision + 1;
     if (changes.saved.size > 0) await upsertVessels(tx, revision, [...changes.saved]);
-    if (changes.moved.size > 0) await this.writeMoves(tx, revision, changes);
-    this.revision = revision;
+    if (changes.moved.length > 0) await this.writeMoves(tx, revision, changes);
+    this.revision = await nextRevision(tx);
   }
 
   /** After a transaction that began at `revision` failed. The next `follow` restores the truth. */
   undo(changes: FleetChanges, revision: number): void {
     this.revision = revision;
     for (const vessel of changes.saved) this.doubtful.add(vessel.key);
-    for (const [vessel, fix] of changes.moved) {
-      vessel.fix = fix;
-      vessel.held = vessel.kept = vessel.simultaneous = null;
-    }
+    changes.undoMoves();
   }
 
   private async writeMoves(tx: Transaction, revision: number, { moved }: FleetChanges) {
     const fleet = this.roster.all();
-    this.movesCost += moved.size + ROW_COST;
+    this.movesCost += moved.length + ROW_COST;
     const compact = this.movesCost > 3 * fleet.length + LEAST_COST_TO_COMPACT;
     const records = new RecordWriter();
-    for (const { key, fix } of compact ? fleet : moved.keys()) if (fix) records.add(key, fix, null);
+    for (const { key, fix } of compact ? fleet : moved) if (fix) records.add(key, fix, null);
     await insertMoves(tx, revision, records.bytes());
     if (!compact) return;
     await deleteMovesBefore(tx, revision);
@@ -117,9 +114,7 @@ export class FleetStore {
         this.movesCost += records.length / RECORD_BYTES + ROW_COST;
         readRecords(records, (key, fix) => {
           const vessel = this.roster.byOwnKey(key);
-          if (!vessel) return;
-          vessel.fix = fix;
-          vessel.held = vessel.kept = vessel.simultaneous = null;
+          if (vessel) resetFix(vessel, fix);
         });
       }
       isFull = page.length === MOVES_PER_PAGE;

@@ -37,8 +37,9 @@ export interface TrackedVessel extends LiveVessel {
   mergedInto: number | null;
 
   // Not stored.
-  /** Her place in `fleet.all()`. */
+  /** Her place in `fleet.all()`, and among the moves of the last batch that moved her. */
   slot: number;
+  movedSlot: number;
   /** A jump that waits for the next report. */
   held: Fix | null;
   /** The last fix that went into history. */
@@ -68,6 +69,7 @@ export const blankVessel = (key: number): TrackedVessel => ({
   imo: null,
   mmsi: null,
   fix: null,
+  movedSlot: 0,
   held: null,
   kept: null,
   simultaneous: null,
@@ -114,3 +116,9 @@ export const broadcastOf = (vessel: Broadcast): Broadcast => ({
 
 export const setBroadcast = (vessel: TrackedVessel, broadcast: Broadcast): void =>
   void Object.assign(vessel, broadcast);
+
+/** For a position that did not come through the pipeline, which then starts afresh from it. */
+export function resetFix(vessel: TrackedVessel, fix: Fix | null): void {
+  vessel.fix = fix;
+  vessel.held = vessel.kept = vessel.simultaneous = vessel.lastSure = null;
+}

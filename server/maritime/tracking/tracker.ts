@@ -30,6 +30,7 @@ export interface TrackerParts extends Pick<Core, 'db' | 'now'> {
   store: FleetStore;
   watchers: Watchers;
   refuse: Refuse;
+  onWrite(): void;
   onCommit(reports: Report[], positionsStored: number): void;
 }
 
@@ -98,9 +99,10 @@ export class Tracker {
   }
 
   private async write(tx: Transaction, attempt: Attempt): Promise<void> {
-    const { store, watchers, now } = this.parts;
+    const { store, watchers, now, onWrite } = this.parts;
     const { id, reports, changes, history, writes } = attempt;
     if (reports.length === 0 && changes.isEmpty && writes.length === 0) return;
+    onWrite();
     await store.write(tx, changes);
     await markBatch(tx, id, reports.length > 0 ? now() : null);
     await appendToJournal(tx, history);

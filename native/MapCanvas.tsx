@@ -107,6 +107,7 @@ export function MapCanvas(props: MapCanvasProps) {
       onRegionDidChange={({ nativeEvent: { center, zoom } }) =>
         onCameraChange({ ...latLonOf(center), zoom })
       }
+      onDidFailLoadingMap={() => props.onFailure()}
       onDidFinishLoadingStyle={() => setLoaded(true)}
     >
       <Camera ref={lens} initialViewState={viewOf(start)} {...ZOOM_RANGE} />

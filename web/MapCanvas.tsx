@@ -1,5 +1,6 @@
 import {
   type GeoJSONSource,
+  GPUInitializationError,
   type LngLat,
   Map as MapLibre,
   type MapMouseEvent,
@@ -12,6 +13,7 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 import { useEffect, useRef, useState } from 'react';
 import icons from '../assets/map/icons.json';
 import { wrapDegrees } from '../domain/geo';
+import { EmptyState } from '../src/components/common';
 import { type Camera, ZOOM_RANGE } from '../src/map/camera';
 import { boxAround, type MapCanvasProps, REACH } from '../src/map/canvas';
 import { NOTHING } from '../src/map/shapes';
@@ -74,7 +76,9 @@ function reportEvents(map: MapLibre, props: () => MapCanvasProps) {
     props().onCameraChange({ ...latLonOf(map.getCenter()), zoom: map.getZoom() }),
   );
   map.on('idle', () => props().onDrawn());
-  map.on('error', event => 'sourceId' in event && props().onSourceFailure(String(event.sourceId)));
+  map.on('error', event =>
+    props().onFailure('sourceId' in event ? String(event.sourceId) : undefined),
+  );
 }
 
 /** A new style names its data sources empty, and must not wipe what they have been fed. */
@@ -85,22 +89,46 @@ function keepData(old: StyleSpecification | undefined, next: StyleSpecification)
   return { ...next, sources: { ...next.sources, ...Object.fromEntries(fed) } };
 }
 
+function retryTiles(map: MapLibre) {
+  for (const [id, { type }] of Object.entries(map.getStyle()?.sources ?? {})) {
+    if (type !== 'geojson') map.refreshTiles(id);
+  }
+}
+
+const NO_WEBGL = (
+  <div style={{ margin: 'auto', padding: 16 }}>
+    <EmptyState
+      icon="map-outline"
+      title="This browser cannot draw the map"
+      text="Turn on WebGL or graphics acceleration in its settings. Everything else works without it."
+    />
+  </div>
+);
+
 export function MapCanvas(props: MapCanvasProps) {
-  const { mapStyle, data, camera, doubleTapZoom, onDrawn } = props;
+  const { mapStyle, data, camera, reachable, doubleTapZoom, onDrawn } = props;
   const container = useRef<HTMLDivElement>(null);
   const latest = useRef(props);
-  const applied = useRef({ mapStyle, data: {} as typeof data });
+  const applied = useRef({ mapStyle, camera, reachable, data: {} as typeof data });
   const [map, setMap] = useState<MapLibre>();
+  const [lacksWebGl, setLacksWebGl] = useState(false);
   useEffect(() => {
     latest.current = props;
   });
 
   useEffect(() => {
     if (!container.current) return;
-    const opened = openMap(container.current, () => latest.current);
-    reportEvents(opened, () => latest.current);
-    opened.once('style.load', () => setMap(opened.jumpTo(viewOf(latest.current.camera))));
-    return () => opened.remove();
+    try {
+      const opened = openMap(container.current, () => latest.current);
+      opened.once('style.load', () => {
+        reportEvents(opened, () => latest.current);
+        setMap(opened.jumpTo(viewOf(latest.current.camera)));
+      });
+      return () => opened.remove();
+    } catch (error) {
+      if (!(error instanceof GPUInitializationError)) throw error;
+      setLacksWebGl(true);
+    }
   }, []);
 
   useEffect(() => {
@@ -118,10 +146,14 @@ export function MapCanvas(props: MapCanvasProps) {
     applied.current.data = data;
   }, [map, data]);
 
-  const reached = useRef(camera);
   useEffect(() => {
-    if (camera !== reached.current) map?.easeTo({ ...viewOf(camera), duration: 350 });
-    reached.current = camera;
+    if (map && reachable && !applied.current.reachable) retryTiles(map);
+    applied.current.reachable = reachable;
+  }, [map, reachable]);
+
+  useEffect(() => {
+    if (camera !== applied.current.camera) map?.easeTo({ ...viewOf(camera), duration: 350 });
+    applied.current.camera = camera;
   }, [map, camera]);
 
   useEffect(
@@ -131,5 +163,6 @@ export function MapCanvas(props: MapCanvasProps) {
 
   useEffect(() => map?.triggerRepaint(), [map, onDrawn]);
 
+  if (lacksWebGl) return NO_WEBGL;
   return <div ref={container} style={{ width: '100%', height: '100%' }} />;
 }

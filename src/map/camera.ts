@@ -25,7 +25,7 @@ export const clampZoom = (zoom: number): number =>
 
 /** As much of the world as fills a map of this size. */
 export const worldCamera = ({ width, height }: Size): Camera => ({
-  lat: 24,
+  lat: 16,
   lon: 14,
   zoom: clampZoom(Math.log2(Math.max(width, 1.5 * height) / worldWidth(0))),
 });

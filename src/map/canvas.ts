@@ -21,6 +21,8 @@ export interface MapCanvasProps {
   authorisation: { prefix: string; header: string };
   /** The layers whose features a press or a hover reports. */
   pressableLayers: string[];
+  /** Tiles that failed while this was false are asked for again. */
+  reachable: boolean;
   doubleTapZoom: boolean;
   onCameraChange(camera: Camera): void;
   onPress(at: LatLon, features: Feature[]): void;
@@ -28,7 +30,8 @@ export interface MapCanvasProps {
   onHover?(hover: Hover | undefined): void;
   /** Everything given so far has been drawn. Each new function is called at least once. */
   onDrawn(): void;
-  onSourceFailure(sourceId: string): void;
+  /** A source's tile has failed or, with no source, the style itself. */
+  onFailure(sourceId?: string): void;
 }
 
 /** How far from a finger or a mouse pointer a feature may lie, in points. */

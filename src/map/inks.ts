@@ -5,8 +5,8 @@ const light = {
   land: '#E6EFE9',
   coast: '#7FB2CB',
   border: '#AAB8B2',
-  countryName: '#56666B',
-  seaName: '#2F6F94',
+  countryName: '#46555A',
+  seaName: '#245E80',
   name: '#212121',
   halo: 'rgba(255,255,255,0.85)',
   markerEdge: '#FFFFFF',
@@ -25,7 +25,7 @@ const dark: Inks = {
   coast: '#44597A',
   border: '#4A5A75',
   countryName: '#A3B1C6',
-  seaName: '#6F9BC7',
+  seaName: '#8DB4DB',
   name: '#F1F5F9',
   halo: 'rgba(10,18,34,0.85)',
   markerEdge: '#E2E8F0',
@@ -44,7 +44,7 @@ const satellite: Inks = {
   coast: '#8C9A78',
   border: 'rgba(255,255,255,0.4)',
   countryName: '#FFFFFF',
-  seaName: '#A9CDF0',
+  seaName: '#CFE5FA',
   port: '#FFFFFF',
 };
 

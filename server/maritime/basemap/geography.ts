@@ -1,9 +1,9 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import type { FeatureCollection, GeoJSON, MultiPolygon, Polygon, Position } from 'geojson';
-import { readFileSync } from 'node:fs';
 import { type Geom, union } from 'polyclip-ts';
 import { feature, mesh } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
+import { readPackaged } from '../../core/packaged';
 
 type Ring = Position[];
 type Atlas = Topology<{ countries: GeometryCollection<{ name: string }> }>;
@@ -11,9 +11,6 @@ export type Countries = FeatureCollection<Polygon | MultiPolygon, { name: string
 
 /** In square degrees, each about 8,000 km² in middle latitudes. */
 const LAKE_AREAS = { drawn: 0.007, joined: 0.1, carved: 2, caspian: 30 };
-
-const readPackaged = <Content>(path: string): Content =>
-  JSON.parse(readFileSync(`node_modules/${path}`, 'utf8'));
 
 const readWaters = (name: string): Ring[][] =>
   readPackaged<{ geometries: MultiPolygon[] }>(`@geo-maps/${name}/map.geo.json`).geometries[0]

@@ -1,6 +1,8 @@
+import type { ZodType } from 'zod';
 import { portMarkersSchema } from '../../../domain/map/portMarkers';
+import { fleetMarkersSchema, listMarkersSchema } from '../../../domain/map/vesselMarkers';
 import { coverOf, viewportSchema } from '../../../domain/map/viewport';
-import { route } from '../../core/http/route';
+import { type Route, route } from '../../core/http/route';
 import type { Feature } from '../../core/services';
 import { sendGzipped } from '../../maritime/basemap/gzipped';
 import { createFleetMarkers } from '../../maritime/markers/fleetMarkers';
@@ -10,34 +12,43 @@ import { createListMarkers } from './listMarkers';
 
 const JSON_TYPE = 'application/json';
 
+/** Describes an answer that the handler sends already packed. */
+const answering = (answer: ZodType, packed: Route): Route => ({ ...packed, answer });
+
 export function mapFeature(services: Services): Feature {
   const fleetMarkers = createFleetMarkers(services);
   const listMarkers = createListMarkers(services);
   const portMarkers = createPortMarkers(services.ports);
 
   const routes = [
-    route(
-      'GET /map/vessels',
-      {
-        summary: 'The vessels in a viewport, thinned where they crowd',
-        access: 'user',
-        query: viewportSchema,
-        gives: JSON_TYPE,
-      },
-      async ({ query, response }) =>
-        sendGzipped(response, JSON_TYPE, await fleetMarkers(coverOf(query))),
+    answering(
+      fleetMarkersSchema,
+      route(
+        'GET /map/vessels',
+        {
+          summary: 'The vessels in a viewport, thinned where they crowd',
+          access: 'user',
+          query: viewportSchema,
+          gives: JSON_TYPE,
+        },
+        async ({ query, response }) =>
+          sendGzipped(response, JSON_TYPE, await fleetMarkers(coverOf(query))),
+      ),
     ),
 
-    route(
-      'GET /map/lists',
-      {
-        summary: "The team's lists that are map layers, with their items in a viewport",
-        access: 'member',
-        query: viewportSchema,
-        gives: JSON_TYPE,
-      },
-      async ({ caller, query, response }) =>
-        sendGzipped(response, JSON_TYPE, await listMarkers(caller.teamId, coverOf(query))),
+    answering(
+      listMarkersSchema,
+      route(
+        'GET /map/lists',
+        {
+          summary: "The team's lists that are map layers, with their items in a viewport",
+          access: 'member',
+          query: viewportSchema,
+          gives: JSON_TYPE,
+        },
+        async ({ caller, query, response }) =>
+          sendGzipped(response, JSON_TYPE, await listMarkers(caller.teamId, coverOf(query))),
+      ),
     ),
 
     route(

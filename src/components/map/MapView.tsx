@@ -62,6 +62,7 @@ export function MapView(props: Props) {
           {...styling}
           data={{ ...data, coastline }}
           camera={camera.target}
+          reachable={reachable}
           authorisation={{
             prefix: `${credentials.serverUrl}/`,
             header: authHeaders(credentials).Authorization,

@@ -24,8 +24,8 @@ export function useMapStyle(zones: StyleChoices['zones']) {
       [serverUrl, baseMap, provider, zones],
     ),
     attribution: credits.filter(Boolean).join(' · '),
-    onSourceFailure(sourceId: string) {
-      if (isProviderSource(sourceId)) setFailedAnswer(askedAt);
+    onFailure(sourceId?: string) {
+      if (!sourceId || isProviderSource(sourceId)) setFailedAnswer(askedAt);
     },
   };
 }

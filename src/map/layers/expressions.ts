@@ -16,3 +16,11 @@ export const textPaint = (inks: Inks, colour = inks.name) => ({
   'text-halo-color': inks.halo,
   'text-halo-width': 1.25,
 });
+
+export const isA = (kind: string): ExpressionSpecification => [
+  'match',
+  ['geometry-type'],
+  [kind, `Multi${kind}`],
+  true,
+  false,
+];

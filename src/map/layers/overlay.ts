@@ -1,15 +1,8 @@
 import type { ExpressionSpecification, LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
 import { fonts } from '../../styles';
 import type { Inks } from '../inks';
-import { propertyOr, textPaint } from './expressions';
+import { isA, propertyOr, textPaint } from './expressions';
 
-const isA = (kind: string): ExpressionSpecification => [
-  'match',
-  ['geometry-type'],
-  [kind, `Multi${kind}`],
-  true,
-  false,
-];
 const isDashed: ExpressionSpecification = ['to-boolean', ['get', 'dashed']];
 
 /** Draws shapes, each as its own properties say. */
@@ -65,8 +58,8 @@ export function overlayLayers(inks: Inks): LayerSpecification[] {
         'text-field': ['get', 'label'],
         'text-font': [fonts.medium],
         'text-size': 13,
-        'text-variable-anchor': ['bottom', 'top', 'left', 'right'],
-        'text-radial-offset': 0.9,
+        'text-anchor': 'top',
+        'text-offset': [0, 0.8],
       },
       paint: textPaint(inks),
     },

@@ -38,7 +38,7 @@ export const vesselLayers = (inks: Inks): LayerSpecification[] => [
       'text-font': [fonts.regular],
       'text-size': 11,
       'text-anchor': 'top',
-      'text-offset': [0, 1.3],
+      'text-offset': [0, 1.7],
       'text-max-width': 12,
       'text-padding': 5,
     },

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { withTimes } from '../../../domain/map/replay';
 import { isoTime } from '../../../domain/time';
 import { type VesselDetail, vesselTitle } from '../../../domain/vessels/vessel';
-import { EmptyState, Txt, Waiting } from '../../components/common';
+import { EmptyState, Section, Txt, Waiting } from '../../components/common';
 import { VesselCalls } from '../../components/ports/VesselCalls';
 import { Screen } from '../../components/Screen';
 import { useCsvExport } from '../../hooks/useCsvExport';
@@ -75,7 +75,11 @@ function VesselHistory({ vessel }: { vessel: VesselDetail }) {
             {points?.length === 0 && <NoTrack lastHeard={lastHeard} onChoose={choose} />}
           </>
         }
-        belowCharts={<VesselCalls vessel={vessel} />}
+        belowCharts={
+          <Section title="Port calls">
+            <VesselCalls vessel={vessel} />
+          </Section>
+        }
       />
     </Screen>
   );

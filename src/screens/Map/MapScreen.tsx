@@ -6,6 +6,7 @@ import type { Subject } from '../../../domain/subjects';
 import { ConstraintCard } from '../../components/layers/ConstraintCard';
 import { DISC_SIZE } from '../../components/map/Disc';
 import { MapView } from '../../components/map/MapView';
+import { useAppInFront } from '../../hooks/useAppInFront';
 import { useMapChoices } from '../../hooks/useMapChoices';
 import { useScreenNavigation } from '../../hooks/useScreen';
 import { isWithin } from '../../map/camera';
@@ -36,6 +37,7 @@ function LiveMap({ inView, selected }: Props) {
   const navigation = useScreenNavigation<'Map'>();
   const params = useMapParams();
   const wide = useWide();
+  const live = useAppInFront() && inView;
   const { zones, baseMap } = useMapChoices();
   const [tappedId, setTappedId] = useState<string>();
   const [tappedSpot, setTappedSpot] = useState<{ at: LatLon; zoom: number }>();
@@ -45,13 +47,13 @@ function LiveMap({ inView, selected }: Props) {
     ? { [selected.subjectType]: selected.subjectId }
     : { ...params };
   const id = chosen.vessel ?? chosen.port;
-  const subject = useSubject(chosen, inView ? REFRESH_MS : 0);
+  const subject = useSubject(chosen, live ? REFRESH_MS : 0);
   const camera = useMapPlace({
     id,
     position: subject.position,
     inSight: !!selected && id === tappedId,
   });
-  const markers = useMarkers(camera.viewport, inView);
+  const markers = useMarkers(camera.viewport, live);
   const data = useMapData(markers, subject);
   const inSight = [...data.vessels.features, ...data.featured.features].filter(({ geometry }) =>
     isWithin(camera.bounds, geometry.coordinates),

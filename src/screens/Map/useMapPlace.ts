@@ -4,9 +4,12 @@ import type { LatLon } from '../../../domain/geo';
 import { useMapCamera } from '../../components/map/useMapCamera';
 import { useMapChoices } from '../../hooks/useMapChoices';
 import { useScreenNavigation, useScreenParams } from '../../hooks/useScreen';
-import { cameraFromText, cameraToText, worldCamera } from '../../map/camera';
+import { cameraFromText, cameraToText, isWithin, worldCamera } from '../../map/camera';
 
-const SUBJECT_ZOOM = 8;
+type Place = LatLon & { sogKn?: number | null };
+
+/** A ship on passage is shown with her surroundings; a port, or a ship at rest, from close by. */
+const zoomFor = ({ sogKn }: Place) => ((sogKn ?? 0) > 5 ? 6 : 9);
 
 /** The Map's address. The map beside another tab's side panel has none of its own. */
 export function useMapParams() {
@@ -16,7 +19,7 @@ export function useMapParams() {
 
 interface Focus {
   id?: string;
-  position?: LatLon;
+  position?: Place;
   /** It was picked on the map, so the view stays as it is. */
   inSight: boolean;
 }
@@ -50,7 +53,21 @@ export function useMapPlace({ id, position, inSight }: Focus) {
     if (id === visited.current || (id && !position)) return;
     visited.current = id;
     if (!position || inSight) return;
-    moveTo({ lat: position.lat, lon: position.lon, zoom: Math.max(current.zoom, SUBJECT_ZOOM) });
+    moveTo({
+      lat: position.lat,
+      lon: position.lon,
+      zoom: Math.max(current.zoom, zoomFor(position)),
+    });
+  });
+
+  // The side panel narrows the map, which can hide the marker that was just tapped.
+  const width = useRef(camera.size.width);
+  useEffect(() => {
+    if (width.current === camera.size.width || (id && !position)) return;
+    width.current = camera.size.width;
+    if (position && inSight && !isWithin(camera.bounds, [position.lon, position.lat])) {
+      moveTo({ ...current, lon: position.lon });
+    }
   });
 
   return camera;

@@ -32,11 +32,19 @@ export type ExpectedQuery = z.output<typeof expectedQuerySchema>;
 export const expectedSchema = pageOf(expectedArrivalSchema).extend({ total: z.number() });
 export type Expected = z.infer<typeof expectedSchema>;
 
+const NO_DEADLINE = 'Give "by" as a date or an ISO time, such as 2027-03-05T18:00:00Z';
+
+/** Adds what a shorter form leaves out: the time of day, the seconds and the zone. */
+const completeTime = (text: string) =>
+  text
+    .replace(/^[\d-]{10}$/, '$&T23:59:59')
+    .replace(/T\d\d:\d\d(?!:)/, '$&:00')
+    .replace(/T[\d:.]+$/, '$&Z');
+
 const deadlineSchema = z
-  .union(
-    [timeSchema, z.iso.date().transform(day => `${day}T23:59:59Z`)],
-    'Give "by" as a date or an ISO time, such as 2027-03-05T18:00:00Z',
-  )
+  .string(NO_DEADLINE)
+  .transform(completeTime)
+  .pipe(z.iso.datetime({ offset: true, error: NO_DEADLINE }))
   .describe('A time, or a date, which means the end of that day in UTC');
 
 export const reachQuerySchema = vesselFilterSchema.safeExtend({

@@ -13,7 +13,7 @@ const LOAD = { laden: 'Laden', ballast: 'In ballast', unknown: null };
 const MAXIMUM_DRAUGHT = {
   register: 'her registered maximum',
   observed: 'the deepest seen',
-  typical: 'a typical maximum for her size',
+  typical: 'typical for her size',
 };
 
 function loadNote({ state, draftM, draftBasis }: VesselDetail, format: Formatter): string {

@@ -6,7 +6,7 @@ import { useScreenNavigation, useScreenParams } from '../../hooks/useScreen';
 import { useUnreadAlerts } from '../../hooks/useUnreadAlerts';
 import { useMarkAlertsReadMutation } from '../../store/alertsApi';
 import { EventFeed } from './EventFeed';
-import { RuleList } from './RuleList';
+import { RegionsButton, RuleList } from './RuleList';
 
 export function AlertsScreen() {
   const { navigate, setParams } = useScreenNavigation<'Alerts'>();
@@ -32,6 +32,7 @@ export function AlertsScreen() {
       {hasItems && (
         <Inline wrap style={styles.actions}>
           <Button icon="plus" {...create} />
+          {tab === 'rules' && <RegionsButton />}
           {tab !== 'rules' && unread > 0 && (
             <Button
               kind="plain"
@@ -46,12 +47,7 @@ export function AlertsScreen() {
   );
 
   return (
-    <Screen
-      fill
-      title="Alerts"
-      subtitle="Only you see your rules and events"
-      actions={[{ label: 'Regions', icon: 'vector-polygon', onPress: () => navigate('Regions') }]}
-    >
+    <Screen fill title="Alerts" subtitle="Only you see your rules and events">
       {tab === 'rules' ? (
         <RuleList header={header} create={create} />
       ) : (

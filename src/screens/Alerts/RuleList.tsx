@@ -1,12 +1,24 @@
 import type { ReactNode } from 'react';
 import { RuleCard } from '../../components/alerts/RuleCard';
-import { EmptyState, PagedList, useItems } from '../../components/common';
+import { Button, EmptyState, PagedList, useItems } from '../../components/common';
 import { useScreenNavigation } from '../../hooks/useScreen';
 import { useRulesInfiniteQuery } from '../../store/alertsApi';
 
 export interface AlertsTabProps {
   header(hasItems: boolean): ReactNode;
   create: { label: string; onPress(): void };
+}
+
+export function RegionsButton() {
+  const { navigate } = useScreenNavigation();
+  return (
+    <Button
+      kind="plain"
+      icon="vector-polygon"
+      label="Regions"
+      onPress={() => navigate('Regions')}
+    />
+  );
 }
 
 export function RuleList({ header, create }: AlertsTabProps) {
@@ -27,7 +39,9 @@ export function RuleList({ header, create }: AlertsTabProps) {
           title="No rules yet"
           text="Be told when a vessel arrives, leaves, sets a destination, crosses a line or runs late."
           action={create}
-        />
+        >
+          <RegionsButton />
+        </EmptyState>
       }
     />
   );

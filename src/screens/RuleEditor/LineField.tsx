@@ -15,7 +15,7 @@ const VIEW_NM = 80;
 const STEPS = [
   'Tap the map at one end of the line.',
   'Now tap the other end.',
-  'A crossing either way counts. Tap again to start a new line.',
+  'Either direction counts. Tap to start again.',
 ];
 
 export function LineField({ form }: { form: RuleForm }) {

@@ -72,5 +72,8 @@ export const listOrderSchema = z.object({
   order: sortOrderSchema,
 });
 
-export const listItemsQuerySchema = listOrderSchema.extend(pageQuerySchema.shape);
+export const listItemsQuerySchema = listOrderSchema.extend({
+  ...pageQuerySchema.shape,
+  forecast: z.stringbool().default(false).describe("Adds each vessel's predicted port and ETA"),
+});
 export type ListItemsQuery = z.output<typeof listItemsQuerySchema>;

@@ -6,15 +6,16 @@ interface Wanted {
   listId: string;
   sort?: string;
   order?: string;
+  forecast?: boolean;
 }
 
 export const { useListRowsInfiniteQuery } = api.injectEndpoints({
   endpoints: build => ({
     listRows: build.infiniteQuery<Page<ListItem>, Wanted, Cursor>({
       infiniteQueryOptions: byCursor,
-      query: ({ queryArg: { listId, ...order }, pageParam }) => ({
+      query: ({ queryArg: { listId, ...wanted }, pageParam }) => ({
         url: `/lists/${listId}/items`,
-        params: { ...order, cursor: pageParam },
+        params: { ...wanted, cursor: pageParam },
       }),
       providesTags: ['lists', 'fields'],
       extraOptions: { keepOffline: true },

@@ -2,7 +2,7 @@ import { foldName } from '../../../domain/text';
 import { RANGES } from '../../../domain/vessels/filters';
 import type { Fleet } from '../tracking/fleet';
 import type { LiveVessel } from '../tracking/liveVessel';
-import { closeUp, signatureOf } from './names';
+import { SIGNATURE_LENGTH, signatureOfNames } from './signatures';
 
 const ALPHABET = ' 0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 const KEY_LETTERS = 10;
@@ -47,7 +47,7 @@ export class VesselIndex {
   readonly typeIsRegistered: boolean[] = [];
   /** Folded: the name that is shown, and then any others that she has or had. */
   readonly names: string[][] = [];
-  /** The `signatureOf` each slot's names, one after another. */
+  /** The signature of each slot's names, one after another. */
   readonly signatures: number[] = [];
   private readonly slots = new Map<string, number>();
 
@@ -87,6 +87,8 @@ export class VesselIndex {
 
   private enterNames(slot: number, names: string[]) {
     this.names[slot] = names;
-    signatureOf(names.map(closeUp)).forEach((bits, at) => (this.signatures[slot * 3 + at] = bits));
+    signatureOfNames(names).forEach(
+      (bits, at) => (this.signatures[slot * SIGNATURE_LENGTH + at] = bits),
+    );
   }
 }

@@ -11,7 +11,11 @@ import { listItems } from './queries';
 const collator = new Intl.Collator('en', { numeric: true });
 
 /** All of a list's ids in the wanted order, with unknown values last whichever the direction. */
-export async function orderedIds(services: Services, list: List, { sort, order }: ListItemsQuery) {
+export async function orderedIds(
+  services: Services,
+  list: List,
+  { sort, order }: Pick<ListItemsQuery, 'sort' | 'order'>,
+) {
   const { itemIds = [] } = await requireList(services.db, list.teamId, list.id, true);
   if (!sort) return itemIds;
   const describe = await itemDescriber(services, list.teamId, list.type, itemIds);
@@ -48,5 +52,5 @@ export async function itemPage(
 ): Promise<Page<ListItem>> {
   const { items: ids, next } = await idPage(services, list, query);
   const describe = await itemDescriber(services, list.teamId, list.type, ids);
-  return { items: await mapInTurns(ids, describe), next };
+  return { items: await mapInTurns(ids, id => describe(id, query)), next };
 }

@@ -1,24 +1,13 @@
 import type { ListItem, ListType } from '../../../domain/lists';
 import { countryName } from '../../../domain/ports/countries';
-import { isoTimeOrNull } from '../../../domain/time';
 import { FIELD_PARAM_PREFIX } from '../../../domain/vessels/filters';
 import { VESSEL_SORTS, vesselSortValue } from '../../../domain/vessels/search';
 import { loadLabel } from '../../../domain/vessels/vessel';
 import type { Services } from '../../maritime/services';
-import type { LiveVessel } from '../../maritime/tracking/liveVessel';
 import { describeVessel } from '../../maritime/vessels/describe';
 import { loadConditionOf } from '../../maritime/voyage/load';
-import { voyagesOf } from '../../maritime/voyage/voyages';
 import { valuesOf } from '../fields/queries';
-
-function forecastOf(services: Services, vessel: LiveVessel) {
-  const { predicted, eta } = voyagesOf(services).forecast(vessel);
-  return {
-    predictedDestLocode: predicted?.port.locode ?? null,
-    predictedDestName: predicted?.port.name ?? null,
-    etaPredicted: isoTimeOrNull(eta?.etaAt ?? null),
-  };
-}
+import { recentForecast } from './forecasts';
 
 /**
  * Reads the team's values for these items, or for all, and gives a function that describes one.
@@ -42,7 +31,7 @@ export async function itemDescriber(
       fields,
       vessel: describeVessel(vessel, now()),
       loadCondition: loadConditionOf(vessel),
-      ...(forecast && forecastOf(services, vessel)),
+      ...(forecast && recentForecast(services, vessel)),
     };
   };
 }

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 import type { List, ListItem } from '../../../domain/lists';
-import { MINUTE } from '../../../domain/time';
 import { vesselTitle } from '../../../domain/vessels/vessel';
 import { Button, EmptyState, IconButton, Inline, PagedList } from '../../components/common';
 import { SwipeToRemove } from '../../components/lists/SwipeToRemove';
@@ -10,12 +9,12 @@ import { VesselPickerSheet } from '../../components/vessels/VesselPickerSheet';
 import { useAddressSorting } from '../../hooks/useAddressSorting';
 import { useBanner, useFailureBanner } from '../../hooks/useBanner';
 import { useFields } from '../../hooks/useFields';
-import { useRefreshEvery, useScreenNavigation } from '../../hooks/useScreen';
+import { useScreenNavigation } from '../../hooks/useScreen';
 import { useFormat } from '../../hooks/useSession';
-import { useListRowsInfiniteQuery } from '../../store/listRowsApi';
 import { useAddListItemMutation, useRemoveListItemMutation } from '../../store/listsApi';
 import { ItemCard } from './ItemCard';
 import { factColumns, itemColumns } from './itemColumns';
+import { useListRows } from './useListRows';
 
 const nameOf = ({ id, vessel, port }: ListItem) =>
   vessel ? vesselTitle(vessel) : (port?.name ?? id);
@@ -25,10 +24,7 @@ export function ListItems({ list, header }: { list: List; header: ReactNode }) {
   const format = useFormat();
   const facts = factColumns(list.type, useFields(list.type), format);
   const { serverSorting, sortParams } = useAddressSorting();
-  const items = useListRowsInfiniteQuery(
-    { listId: list.id, ...sortParams },
-    useRefreshEvery(MINUTE),
-  );
+  const items = useListRows(list, sortParams);
   const [addItem] = useAddListItemMutation();
   const [removeItem] = useRemoveListItemMutation();
   const showBanner = useBanner();

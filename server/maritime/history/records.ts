@@ -21,15 +21,19 @@ const COG = 22;
 const HEADING = 24;
 const DRAUGHT = 26;
 const STATUS = 28;
-const COARSE = 29;
+const FLAGS = 29;
 export const RECORD_BYTES = 30;
+
+const COARSE = 1;
+/** A latest position that history does not hold. */
+const THINNED_OUT = 2;
 
 /** Writes fixes of many vessels as plain records of a fixed size. */
 export class RecordWriter {
   private view = new DataView(new ArrayBuffer(RECORD_BYTES * 32));
   private size = 0;
 
-  add(key: number, fix: Fix, draughtM: number | null): void {
+  add(key: number, fix: Fix, draughtM: number | null, thinnedOut = false): void {
     if (this.size === this.view.byteLength) this.grow();
     const { view, size: offset } = this;
     view.setInt32(offset + KEY, key, true);
@@ -41,7 +45,7 @@ export class RecordWriter {
     view.setUint16(offset + HEADING, storedUnits(fix.headingDeg, 1), true);
     view.setUint16(offset + DRAUGHT, storedUnits(draughtM, 10), true);
     view.setUint8(offset + STATUS, storedUnits(fix.navStatus, 1));
-    view.setUint8(offset + COARSE, fix.coarse ? 1 : 0);
+    view.setUint8(offset + FLAGS, (fix.coarse ? COARSE : 0) | (thinnedOut ? THINNED_OUT : 0));
     this.size += RECORD_BYTES;
   }
 
@@ -59,14 +63,15 @@ export class RecordWriter {
 /** Visits each record in the order written, or only those of one key. */
 export function readRecords(
   bytes: Buffer,
-  visit: (key: number, fix: TrackFix) => void,
+  visit: (key: number, fix: TrackFix, thinnedOut: boolean) => void,
   onlyKey?: number,
 ): void {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   for (let offset = 0; offset < bytes.length; offset += RECORD_BYTES) {
     const key = view.getInt32(offset + KEY, true);
     if (onlyKey !== undefined && key !== onlyKey) continue;
-    visit(key, {
+    const flags = view.getUint8(offset + FLAGS);
+    const fix = {
       at: view.getFloat64(offset + AT, true),
       lat: view.getInt32(offset + LAT, true) / MICRODEGREES,
       lon: view.getInt32(offset + LON, true) / MICRODEGREES,
@@ -75,8 +80,9 @@ export function readRecords(
       headingDeg: storedValue(view.getUint16(offset + HEADING, true), 1),
       navStatus: storedValue(view.getUint8(offset + STATUS), 1),
       draughtM: storedValue(view.getUint16(offset + DRAUGHT, true), 10),
-      coarse: view.getUint8(offset + COARSE) === 1,
-    });
+      coarse: (flags & COARSE) !== 0,
+    };
+    visit(key, fix, (flags & THINNED_OUT) !== 0);
   }
 }
 

@@ -7,7 +7,7 @@ export class FleetChanges {
   readonly saved = new Set<TrackedVessel>();
   /** Lists, since a map is too slow for every report. */
   readonly moved: TrackedVessel[] = [];
-  private readonly movedFrom: (Fix | null)[] = [];
+  private readonly before: Pick<TrackedVessel, 'fix' | 'kept'>[] = [];
 
   constructor(
     readonly roster: Roster,
@@ -38,13 +38,13 @@ export class FleetChanges {
   place(vessel: TrackedVessel, fix: Fix): void {
     if (this.moved.at(vessel.movedSlot) !== vessel) {
       vessel.movedSlot = this.moved.push(vessel) - 1;
-      this.movedFrom.push(vessel.fix);
+      this.before.push({ fix: vessel.fix, kept: vessel.kept });
     }
     vessel.fix = fix;
   }
 
   undoMoves(): void {
-    this.moved.forEach((vessel, index) => resetFix(vessel, this.movedFrom[index]));
+    this.before.forEach(({ fix, kept }, index) => resetFix(this.moved[index], fix, kept));
   }
 
   merge(vessel: TrackedVessel, hull: TrackedVessel): void {

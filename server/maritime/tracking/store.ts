@@ -89,7 +89,9 @@ export class FleetStore {
     this.movesCost += moved.length + ROW_COST;
     const compact = this.movesCost > 3 * fleet.length + LEAST_COST_TO_COMPACT;
     const records = new RecordWriter();
-    for (const { key, fix } of compact ? fleet : moved) if (fix) records.add(key, fix, null);
+    for (const { key, fix, kept } of compact ? fleet : moved) {
+      if (fix) records.add(key, fix, null, fix !== kept);
+    }
     await insertMoves(tx, revision, records.bytes());
     if (!compact) return;
     await deleteMovesBefore(tx, revision);
@@ -112,9 +114,9 @@ export class FleetStore {
       for (const { revision, records } of page) {
         after = revision;
         this.movesCost += records.length / RECORD_BYTES + ROW_COST;
-        readRecords(records, (key, fix) => {
+        readRecords(records, (key, fix, thinnedOut) => {
           const vessel = this.roster.byOwnKey(key);
-          if (vessel) resetFix(vessel, fix);
+          if (vessel) resetFix(vessel, fix, thinnedOut ? null : fix);
         });
       }
       isFull = page.length === MOVES_PER_PAGE;

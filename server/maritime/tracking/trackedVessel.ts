@@ -118,7 +118,8 @@ export const setBroadcast = (vessel: TrackedVessel, broadcast: Broadcast): void 
   void Object.assign(vessel, broadcast);
 
 /** For a position that did not come through the pipeline, which then starts afresh from it. */
-export function resetFix(vessel: TrackedVessel, fix: Fix | null): void {
+export function resetFix(vessel: TrackedVessel, fix: Fix | null, kept: Fix | null): void {
   vessel.fix = fix;
-  vessel.held = vessel.kept = vessel.simultaneous = vessel.lastSure = null;
+  vessel.kept = kept;
+  vessel.held = vessel.simultaneous = vessel.lastSure = null;
 }

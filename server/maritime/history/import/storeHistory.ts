@@ -32,7 +32,7 @@ async function addToFleet(
     const vessel = matchPassage(changes, passage);
     const { fix } = passage.ship;
     vessel.call = findCalls(vessel, passage.fixes, waters, calls);
-    if (fix && fix.at > (vessel.fix?.at ?? 0)) changes.place(vessel, fix);
+    if (fix && fix.at > (vessel.fix?.at ?? 0)) changes.place(vessel, (vessel.kept = fix));
     tracks.set(vessel.key, tracks.get(vessel.key)?.concat(passage.track) ?? passage.track);
   }
   await store.write(tx, changes);

@@ -39,10 +39,11 @@ export function openRooms(pool: Pool, gate: Gate, log: Log): Rooms {
     adapter: createAdapter(pool, { errorHandler: err => log.warn({ err }, 'socket relay failed') }),
   });
   const identify = (token: unknown) => (typeof token === 'string' ? gate(token) : undefined);
-  const socketsOf = (userId?: string) =>
-    [...io.sockets.sockets.values()].filter(
-      socket => !userId || socket.rooms.has(userRoom(userId)),
-    );
+  function socketsOf(userId?: string) {
+    const { adapter, sockets } = io.sockets;
+    const ids = userId ? (adapter.rooms.get(userRoom(userId)) ?? []) : sockets.keys();
+    return [...ids].flatMap(id => sockets.get(id) ?? []);
+  }
 
   io.use(async (socket, next) => {
     try {

@@ -8,7 +8,7 @@ export const PRICE_RANGE = { min: 50, max: 10_000 };
 export const priceSchema = decimalBetween(
   PRICE_RANGE.min,
   PRICE_RANGE.max,
-  'Enter a price between 50 and 10000 USD/t',
+  'Enter a price between 50 and 10,000 USD/t',
 );
 
 export const priceDateSchema = z.iso.date('Enter the date of the price');

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { gradeSchema } from '../bunkers/grades';
 import { priceDateSchema, priceSchema } from '../bunkers/prices';
 import { decimalBetween, optionalText, timeSchema } from '../input';
-import { speedSchema } from '../routes/figures';
+import { consumptionSchema, speedSchema } from '../routes/figures';
 
 export const newQuoteSchema = z.object({
   priceUsdT: priceSchema,
@@ -21,7 +21,7 @@ export type Quote = z.infer<typeof quoteSchema>;
 
 export const newPerformanceSchema = z.object({
   speedKn: speedSchema,
-  consumptionTPerDay: decimalBetween(0.1, 1000, 'Enter a consumption between 0.1 and 1000 t/day'),
+  consumptionTPerDay: consumptionSchema,
   grade: gradeSchema.default('VLSFO'),
   basis: optionalText(120).default(''),
 });
@@ -37,7 +37,7 @@ export const performanceSchema = z.object({
 export type Performance = z.infer<typeof performanceSchema>;
 
 export const newRatesSchema = z.object({
-  allowanceEur: decimalBetween(0, 1000, 'Enter a price between 0 and 1000 EUR'),
+  allowanceEur: decimalBetween(0, 1000, 'Enter a price between 0 and 1,000 EUR'),
   usdPerEur: decimalBetween(0.5, 2, 'Enter a rate between 0.5 and 2'),
 });
 export type NewRates = z.infer<typeof newRatesSchema>;

@@ -11,6 +11,9 @@ import { portFinder } from './portNames';
 import { keyOf, type PriceEntry, savePrices, SPOT } from './queries';
 import { LAYOUT, readPrices } from './readPrices';
 
+const EXPECTED =
+  'It needs the columns Port, Date, Grade and Price in USD/t, or a column for each grade.';
+
 function summarise(entries: PriceEntry[]): string {
   const spot = entries.filter(({ month }) => month === SPOT).length;
   const ports = new Set(entries.map(({ locode }) => locode)).size;
@@ -51,7 +54,8 @@ export const bunkerImporter: Importer = {
           else refusals.add('a different price came earlier', table.name, line, keyOf(entry));
         }
       }
-      if (count === 0) throw new OperatorError(`${name} holds no usable price.`);
+      if (count === 0)
+        throw new OperatorError([`${name} holds no usable price.`, EXPECTED, ...notes].join(' '));
     }
 
     await savePrices(db, [...entries.values()]);

@@ -125,12 +125,7 @@ function readRow(row: Row<Column>, columns: PriceColumn[], context: PriceContext
 /** The prices of a table, whether its grades, months and ports run down or across. */
 export async function readPrices(table: Table<Column>, context: PriceContext, refusals: Refusals) {
   const { columns, ignored } = priceColumns(table, context);
-  if (columns.length === 0) {
-    throw new OperatorError(
-      `${table.name} has no prices in USD/t. Use the columns Port, Date, Grade and Price, or a ` +
-        `column for each grade. It has: ${table.headings.join(', ').slice(0, 200)}`,
-    );
-  }
+  if (columns.length === 0) return { prices: [], ignored };
   if (!table.has('date') && !context.date) {
     throw new OperatorError(`${table.name} has no "Date" column. Add one, or give --date.`);
   }

@@ -8,19 +8,17 @@ import { usePalette } from '../../styles';
 import { Button, Card, Inline, Notice, Row, Section, TextField, Toggle, Txt } from '../common';
 import { CostTable } from './CostTable';
 import { useAssumptions } from './useAssumptions';
-import { type CostDraft, useCostDraft } from './useCostDraft';
+import type { CostDraft } from './useCostDraft';
 
 interface Props {
   grade: Grade;
   /** The ports whose prices fill the fields. The first that has a grade's price gives it. */
   priceLocodes: readonly string[];
   variants: readonly CostedRoute[];
-  draft?: CostDraft;
+  draft: CostDraft;
 }
 
-export function RouteCosts({ grade, priceLocodes, variants, draft: given }: Props) {
-  const own = useCostDraft();
-  const draft = given ?? own;
+export function RouteCosts({ grade, priceLocodes, variants, draft }: Props) {
   const { assumptions, figures } = useAssumptions(grade, priceLocodes, draft);
   const [saveRates, saving] = useSaveRatesMutation();
   const showFailure = useFailureBanner();
@@ -73,8 +71,7 @@ export function RouteCosts({ grade, priceLocodes, variants, draft: given }: Prop
       <Card style={{ backgroundColor: usePalette().page }}>
         <CostTable grade={grade} routes={routes} />
         <Txt variant="caption" quiet>
-          An estimate for the sea passage alone, without port costs, canal waiting time or extra
-          insurance.
+          Port costs and extra insurance are left out.
         </Txt>
       </Card>
     </Section>

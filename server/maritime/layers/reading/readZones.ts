@@ -3,15 +3,20 @@ import { readFile } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { wrapDegrees } from '../../../../domain/geo';
 import type { LayerKind } from '../../../../domain/layers/kinds';
-import { countOf } from '../../../../domain/text';
+import { countOf, formatNumber } from '../../../../domain/text';
 import { OperatorError } from '../../../core/errors';
 import { type GeoFeature, isArea, readFeatures } from '../../../core/geodata/readFeatures';
 import { flattenArea } from '../../../core/geodata/rings';
 import type { ImportContext } from '../../../core/imports';
 import { BadRow, spellingFrom } from '../../../core/tables';
 import { type Zone, zoneId } from '../zone';
+import { formatOf } from './format';
+import { readIncidentTable } from './incidentTable';
 import { timeInName, titleOf } from './properties';
 import { READERS } from './readers';
+import type { ZoneFacts } from './zoneReader';
+
+const MAX_CORNERS = 2_000_000;
 
 /** To about a metre. */
 const rounded = (position: Position) => position.map(degrees => Math.round(degrees * 1e5) / 1e5);
@@ -29,57 +34,78 @@ function shapesOf({ geometry }: GeoFeature): Zone['geometry'][] {
 }
 
 /** Namesakes are numbered in the order of the files. */
-function idMaker(kind: LayerKind) {
+function withDistinctIds(zones: Zone[]): Zone[] {
   const uses = new Map<string, number>();
-  return (title: string) => {
-    const id = zoneId(kind, title);
-    const use = (uses.get(id) ?? 0) + 1;
-    uses.set(id, use);
-    return use === 1 ? id : `${id}.${use}`;
-  };
+  return zones.map(zone => {
+    if (!zone.id) return zone;
+    const use = (uses.get(zone.id) ?? 0) + 1;
+    uses.set(zone.id, use);
+    return use === 1 ? zone : { ...zone, id: `${zone.id}.${use}` };
+  });
 }
 
-/** Reads the areas and points of GeoJSON files and zipped shapefiles. `times` are their dates. */
-export async function readZones(kind: LayerKind, files: string[], context: ImportContext) {
-  const { options, refusals, progress } = context;
-  const makeId = idMaker(kind);
-  const reading = { zones: [] as Zone[], times: [] as number[], notes: [] as string[] };
+type DatedZone = Zone & Pick<ZoneFacts, 'time'>;
 
+function zonesOf(kind: LayerKind, features: GeoFeature[], name: string, context: ImportContext) {
+  const { options, refusals } = context;
+  const read = READERS[kind]({ features, spelling: spellingFrom(options) });
+  const zones: DatedZone[] = [];
+  let passedOver = 0;
+
+  function add(feature: GeoFeature, facts: ZoneFacts) {
+    const ownTitle = titleOf(feature) ?? options.title;
+    const title = ownTitle ?? facts.title;
+    const time = facts.time ?? timeInName(feature.fileName) ?? timeInName(name);
+    // A nameless patch of ice is not the same patch on the next chart.
+    const lasting = isArea(feature.geometry) && (ownTitle !== undefined || kind !== 'ice');
+    const id = lasting ? zoneId(kind, title) : undefined;
+    for (const geometry of shapesOf(feature)) zones.push({ ...facts, id, title, time, geometry });
+  }
+
+  for (const feature of features) {
+    try {
+      const facts = read(feature);
+      if (facts) add(feature, facts);
+      else passedOver++;
+    } catch (thrown) {
+      if (!(thrown instanceof BadRow)) throw thrown;
+      refusals.add(thrown.reason, name, feature.number, thrown.detail ?? titleOf(feature));
+    }
+  }
+  // An ice chart may hold clear water alone, but not clear water and refusals alone.
+  if (zones.length === 0 && (passedOver === 0 || passedOver < features.length)) {
+    throw new OperatorError(`${name} holds no usable area or point.`);
+  }
+  const skipped = passedOver > 0 ? `; passed over ${passedOver} of land or clear water` : '';
+  return { zones, note: `${name}: read ${countOf(zones.length, 'feature')}${skipped}.` };
+}
+
+function checkSize(zones: Zone[]): void {
+  const rings = zones.flatMap(({ geometry }) =>
+    geometry.type === 'MultiPolygon' ? geometry.coordinates.flat() : [],
+  );
+  if (rings.reduce((sum, ring) => sum + ring.length, 0) > MAX_CORNERS) {
+    throw new OperatorError(
+      `The areas have over ${formatNumber(MAX_CORNERS)} corners. Load a simplified edition.`,
+    );
+  }
+}
+
+/** Reads the areas and points of a layer's files. `times` are their dates. */
+export async function readZones(kind: LayerKind, files: string[], context: ImportContext) {
+  const notes: string[] = [];
+  let zones: DatedZone[] = [];
   for (const file of files) {
     const name = basename(file);
-    progress(`Reading ${name}`);
-    const features = await readFeatures(await readFile(file), name);
-    const read = READERS[kind]({ features, spelling: spellingFrom(options) });
-    const before = reading.zones.length;
-    const timeOfFile = timeInName(features[0].fileName) ?? timeInName(name);
-    let passedOver = 0;
-
-    for (const feature of features) {
-      try {
-        const facts = read(feature);
-        if (!facts) {
-          passedOver++;
-          continue;
-        }
-        const { time = timeOfFile, ...zone } = facts;
-        const ownTitle = titleOf(feature) ?? options.title;
-        const title = ownTitle ?? zone.title;
-        // A nameless patch of ice is not the same patch on the next chart.
-        const lasting = isArea(feature.geometry) && (ownTitle !== undefined || kind !== 'ice');
-        for (const geometry of shapesOf(feature)) {
-          reading.zones.push({ ...zone, id: lasting ? makeId(title) : undefined, title, geometry });
-        }
-        if (time !== undefined) reading.times.push(time);
-      } catch (thrown) {
-        if (!(thrown instanceof BadRow)) throw thrown;
-        refusals.add(thrown.reason, name, feature.number, thrown.detail ?? titleOf(feature));
-      }
-    }
-
-    const count = reading.zones.length - before;
-    if (count + passedOver === 0) throw new OperatorError(`${name} holds no usable area or point.`);
-    const skipped = passedOver > 0 ? `; passed over ${passedOver} of land or clear water` : '';
-    reading.notes.push(`${name}: read ${countOf(count, 'feature')}${skipped}.`);
+    context.progress(`Reading ${name}`);
+    const bytes = await readFile(file);
+    const features = await (kind === 'piracy' && formatOf(bytes) === 'table'
+      ? readIncidentTable(file, context, notes)
+      : readFeatures(bytes, name));
+    const found = zonesOf(kind, features, name, context);
+    zones = zones.concat(found.zones);
+    notes.push(found.note);
   }
-  return reading;
+  checkSize(zones);
+  return { zones: withDistinctIds(zones), times: zones.flatMap(({ time }) => time ?? []), notes };
 }

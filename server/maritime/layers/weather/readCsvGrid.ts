@@ -4,6 +4,7 @@ import { formatNumber } from '../../../../domain/text';
 import { OperatorError } from '../../../core/errors';
 import type { ImportContext } from '../../../core/imports';
 import { readTables, type Row, spellingFrom, type Table } from '../../../core/tables';
+import { between, POSITION_COLUMNS, positionIn } from '../reading/cells';
 import {
   type Forecast,
   KNOTS_PER_METRE_A_SECOND,
@@ -23,8 +24,7 @@ const inAnyUnit = (...names: string[]) =>
 
 const LAYOUT = {
   columns: {
-    lat: ['lat', 'latitude'],
-    lon: ['lon', 'longitude', 'lng', 'long'],
+    ...POSITION_COLUMNS,
     time: ['time', 'valid time', 'valid at', 'date', 'timestamp', 'datetime'],
     speed: inAnyUnit('wind speed', 'wind', 'wspd', 'wind speed 10m'),
     from: ['wind direction', 'wind dir', 'wind from', 'wdir'].flatMap(h => [
@@ -62,12 +62,6 @@ function knotsPerUnit(table: Table<Column>): number {
   );
 }
 
-function between(row: Row<Column>, column: Column, low: number, high: number): number | null {
-  const value = row.number(column);
-  const fits = value === null || (value >= low && value <= high);
-  return fits ? value : row.refuse(column, `is not between ${low} and ${high}`);
-}
-
 function readWind(row: Row<Column>, scale: number) {
   const [east, north] = [between(row, 'east', -400, 400), between(row, 'north', -400, 400)];
   if (east !== null && north !== null) return { east: east * scale, north: north * scale };
@@ -78,13 +72,15 @@ function readWind(row: Row<Column>, scale: number) {
 }
 
 function sampleReader(table: Table<Column>) {
+  if (table.has('speed') && !table.has('from') && !table.has('east')) {
+    throw new OperatorError(`${table.name} has a wind speed but no "wind direction" column.`);
+  }
   const windScale = knotsPerUnit(table);
   const waveScale = /(ft|feet)\W*$/i.test(table.heading('waves') ?? '') ? METRES_PER_FOOT : 1;
   return (row: Row<Column>): Sample => {
     const waves = between(row, 'waves', 0, 120);
     return {
-      lat: between(row, 'lat', -90, 90) ?? row.refuse('lat', 'is empty'),
-      lon: between(row, 'lon', -180, 360) ?? row.refuse('lon', 'is empty'),
+      ...positionIn(row),
       time: row.time('time'),
       waves: waves && waves * waveScale,
       ...readWind(row, windScale),

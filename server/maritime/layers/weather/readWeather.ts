@@ -3,14 +3,13 @@ import { basename } from 'node:path';
 import { isoTimeOrNull } from '../../../../domain/time';
 import { OperatorError } from '../../../core/errors';
 import type { ImportContext } from '../../../core/imports';
+import { formatOf } from '../reading/format';
 import { readZones } from '../reading/readZones';
 import { type Forecast, nearestTo, QUANTITIES } from './forecast';
 import type { Field, WeatherGrid } from './grid';
 import { readCsvGrid } from './readCsvGrid';
 import { readGrib } from './readGrib';
 import { waveZones } from './waveZones';
-
-const firstCharacter = (bytes: Buffer) => bytes.toString('utf8', 0, 200).trimStart()[0];
 
 const toTenths = ({ field }: Forecast): Field => ({
   ...field,
@@ -25,9 +24,10 @@ export async function readWeather(files: string[], context: ImportContext) {
     const name = basename(file);
     context.progress(`Reading ${name}`);
     const bytes = await readFile(file);
-    if (firstCharacter(bytes) === '{') return readZones('weather', files, context);
-    const isGrib = firstCharacter(bytes) === '[';
-    const found = isGrib ? readGrib(bytes, name) : await readCsvGrid(file, context, notes);
+    const format = formatOf(bytes);
+    if (format === 'features') return readZones('weather', files, context);
+    const found =
+      format === 'grib' ? readGrib(bytes, name) : await readCsvGrid(file, context, notes);
     if (found.length === 0)
       throw new OperatorError(`${name} holds no surface wind or wave height.`);
     notes.push(

@@ -7,7 +7,7 @@ import type { Cover } from '../../../domain/map/viewport';
 import { isMerchant } from '../../../domain/vessels/segments';
 import type { Fix, LiveVessel } from '../tracking/liveVessel';
 import { isStale } from '../vessels/describe';
-import { PointGrid, type Square, squaresOf } from './pointGrid';
+import { MAX_DEPTH, PointGrid, type Square, squaresOf } from './pointGrid';
 
 export const MAX_MARKERS = 7000;
 const SMALL_FLEET = 25_000;
@@ -19,9 +19,9 @@ const ABOVE_ANY_KEY = 2 ** 31;
  * wide view of a small fleet, which would otherwise look empty.
  */
 function cellDepth(level: number, fleetSize: number): number {
-  if (level > 12) return 7;
+  if (level > 12) return MAX_DEPTH;
   if (fleetSize > SMALL_FLEET || level > 5) return 5;
-  return level > 3 ? 6 : 7;
+  return level > 3 ? 6 : MAX_DEPTH;
 }
 
 /** Live before stale, merchant ships first, then large ones. The key keeps the choice steady. */

@@ -6,6 +6,10 @@ import type { Cover } from '../../../domain/map/viewport';
 const BITS = 30;
 const SIDE = 2 ** BITS;
 const BUCKET_LEVEL = 8;
+export const MAX_DEPTH = 7;
+
+/** The best point so far in each cell of the square that is being thinned. */
+const best = new Int32Array(4 ** MAX_DEPTH).fill(-1);
 
 const gridX = (lon: number) => (xOfLon(lon) * SIDE) & (SIDE - 1);
 const gridY = (lat: number) => (yOfLat(lat) * SIDE) | 0;
@@ -27,7 +31,7 @@ export function covers(
   { level, column, row, columns, rows }: Cover,
   { lat, lon }: LatLon,
 ): boolean {
-  const across = ((gridX(lon) >> (BITS - level)) - column) & (2 ** level - 1);
+  const across = ((gridX(lon) >> (BITS - level)) - column) & ((1 << level) - 1);
   if (across >= columns) return false;
   const down = (gridY(lat) >> (BITS - level)) - row;
   return down >= 0 && down < rows;
@@ -70,7 +74,6 @@ export class PointGrid {
     const span = 2 ** (BUCKET_LEVEL - level);
     const [left, top, width] = [Math.floor(column * span), Math.floor(row * span), Math.ceil(span)];
     const shift = BITS - level - depth;
-    const best = new Int32Array(4 ** depth).fill(-1);
     const taken: number[] = [];
 
     for (let bucketRow = top; bucketRow < top + width; bucketRow++) {
@@ -85,6 +88,8 @@ export class PointGrid {
         if (best[cell] < 0 || ranks[point] < ranks[best[cell]]) best[cell] = point;
       }
     }
-    return taken.map(cell => best[cell]).sort((a, b) => ranks[a] - ranks[b]);
+    const kept = taken.map(cell => best[cell]);
+    for (const cell of taken) best[cell] = -1;
+    return kept.sort((a, b) => ranks[a] - ranks[b]);
   }
 }

@@ -10,7 +10,6 @@ import { voyagesOf } from './voyages';
 const predictionOf = ({ port, ...prediction }: PredictedPort) => prediction;
 const basisOf = ({ etaAt, ...basis }: Eta) => basis;
 
-/** Costs a sea route or a few, so it is for one vessel and not for each row of a list. */
 export function describeState(services: Services, vessel: LiveVessel): VesselState {
   const { imo, call, reportedDest, reportedEta, draughtM } = vessel;
   const { reported, leftOver, predicted, eta } = voyagesOf(services).forecast(vessel);

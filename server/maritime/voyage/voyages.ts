@@ -7,7 +7,8 @@ import { createResolver, type DestinationResolver } from './destination/resolver
 import { calculateEta, type Eta } from './eta';
 import { Habits } from './habits';
 import { isDependable, predictDestination, type PredictedPort } from './prediction';
-import { byField, byRoute, likeliestWay, type Way, type WayFinder } from './way';
+import { Reckoning } from './reckoning';
+import type { Way } from './way';
 
 /** The nearest ships get a route each, so their ETA is the one that their own screen shows. */
 const ROUTED_ARRIVALS = 25;
@@ -31,20 +32,24 @@ export interface Arrival extends Eta {
 class Voyages {
   readonly resolve: DestinationResolver;
   readonly habits = new Habits();
+  private readonly reckoning: Reckoning;
 
   constructor(private readonly services: Services) {
     this.resolve = createResolver(services.ports);
+    this.reckoning = new Reckoning(services.router);
   }
 
-  forecast(vessel: LiveVessel, finder: WayFinder = byRoute(this.services.router)): Forecast {
+  /** Costs a sea route the first time, and next to nothing while she holds her course. */
+  forecast(vessel: LiveVessel, inBulkTo?: Port): Forecast {
     const { ports, now } = this.services;
-    const { fix, draughtM, particulars } = vessel;
-    const ship = { loaM: particulars.loaM, beamM: particulars.beamM, draughtM };
+    const { fix } = vessel;
     const ways = new Map<Port, Way | null>();
-    function wayTo(port: Port): Way | null {
-      if (fix && !ways.has(port)) ways.set(port, likeliestWay(finder, fix, port, ship));
+    const wayTo = (port: Port) => {
+      if (fix && !ways.has(port)) {
+        ways.set(port, this.reckoning.wayOf(vessel, fix, port, port === inBulkTo));
+      }
       return ways.get(port) ?? null;
-    }
+    };
 
     const reported = this.resolve(vessel.reportedDest, fix);
     const evidence = { vessel, reported, ports, wayTo, habits: this.habits };
@@ -54,17 +59,12 @@ class Voyages {
     return { reported, leftOver, predicted, eta };
   }
 
-  /** The ships on their way to a port, in no particular order. */
-  boundFor(code: string): Arrival[] {
-    const { ports, router } = this.services;
-    const named = ports.find(code);
-    const port = ports.find(named?.parentLocode ?? code);
+  /** The ships on their way to a port or its terminals, in no particular order. */
+  boundFor(locode: string): Arrival[] {
+    const port = this.services.ports.find(locode);
     if (!port) return [];
     return this.mayBeBoundFor(port).flatMap((vessel, place) => {
-      const finder = place < ROUTED_ARRIVALS ? byRoute(router) : byField(router);
-      const { predicted, eta } = this.forecast(vessel, (from, to, ship, avoid) =>
-        (to === port ? finder : byRoute(router))(from, to, ship, avoid),
-      );
+      const { predicted, eta } = this.forecast(vessel, place < ROUTED_ARRIVALS ? undefined : port);
       if (predicted?.port !== port || !isDependable(predicted) || !eta) return [];
       return { ...eta, vessel, predicted: predicted.basis !== 'reported' };
     });

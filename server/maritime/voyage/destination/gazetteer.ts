@@ -1,14 +1,16 @@
 import { distance as editDistance } from 'fastest-levenshtein';
-import { MINOR_RANK, type Port } from '../../../../domain/ports/port';
+import { MINOR_RANK, type Port, trafficLocode } from '../../../../domain/ports/port';
+import { builtIn } from '../../ports/builtIn';
 import { isCommon, nameKey, wordsOf } from './words';
 
 /** Names shorter than this differ from other real places by a single letter. */
 const SHORTEST_MISSPELT = 7;
 const TWO_SLIPS_FROM = 9;
 const SHORTEST_CUT = 6;
+const SHORTEST_BARE = 5;
 
 const TITLE = /^(PORT OF|PORT DE|PUERTO DE|PORTO DE|PORTO DI|PORT|PUERTO|MINA|AL|EL|LA|LE) /;
-const DESCRIPTION = / (PORT|PT|HARBOU?R|(OIL |MARINE )?TERMINAL|KO|GANG|HANG|CITY|BAY)$/;
+const DESCRIPTION = / (PORT|PT|HARBOU?R|(OIL |MARINE )?TERMINAL|KO|GANG|HANG|BAY)$/;
 
 export const isWellKnown = ({ rank }: Port): boolean => rank < MINOR_RANK;
 
@@ -33,15 +35,20 @@ export class Gazetteer {
   private readonly names = new Map<string, Port[]>();
   /** Without "Port", "Harbour" and the like. */
   private readonly bareNames = new Map<string, Port[]>();
-  /** Only well-known ports are guessed at, so importing small ones adds no guesses. */
+  /** Only well-known built-in ports are guessed at, so an import adds no guesses. */
   private readonly guessableByInitial = new Map<string, { key: string; port: Port }[]>();
 
   constructor(readonly ports: readonly Port[]) {
+    const curated = new Map(builtIn().ports.map(port => [port.locode, port.aliasNames]));
     for (const port of ports) {
       for (const code of port.aliasCodes) this.codes.set(code, port);
       if (isWellKnown(port)) addTo(this.shortCodes, port.locode.slice(2), port);
-      for (const name of [port.name, ...port.aliasNames]) {
-        for (const part of new Set([name, name.split(/[(,/]/)[0]])) this.addName(part, port);
+      this.addName(port.name, port, curated.has(port.locode));
+      // An imported alias is some suburb or jetty, and has only the standing of one.
+      const outlier = { ...port, rank: MINOR_RANK, parentLocode: trafficLocode(port) };
+      for (const alias of port.aliasNames) {
+        const isCurated = curated.get(port.locode)?.includes(alias) ?? false;
+        this.addName(alias, isCurated ? port : outlier, isCurated);
       }
     }
     for (const port of ports) this.codes.set(port.locode, port);
@@ -78,14 +85,21 @@ export class Gazetteer {
     return bySlips.find(ports => ports.length > 0) ?? [];
   }
 
-  private addName(name: string, port: Port): void {
-    const words = wordsOf(name);
+  private addName(name: string, port: Port, isCurated: boolean): void {
+    for (const part of new Set([name, name.split(/[(,/]/)[0]])) {
+      const words = wordsOf(part);
+      addTo(this.names, nameKey(words), port);
+      if (isCurated && isWellKnown(port) && !isCommon(words.join(' ')))
+        this.addLoosely(words, port);
+    }
+  }
+
+  private addLoosely(words: string[], port: Port): void {
     const key = nameKey(words);
-    addTo(this.names, key, port);
-    if (!isWellKnown(port) || isCommon(words.join(' '))) return;
     const bare = nameKey(words.join(' ').replace(TITLE, '').replace(DESCRIPTION, '').split(' '));
-    if (bare !== key && bare.length >= 5) addTo(this.bareNames, bare, port);
-    if (words.join('').length >= SHORTEST_MISSPELT)
+    if (bare !== key && bare.length >= SHORTEST_BARE) addTo(this.bareNames, bare, port);
+    if (words.join('').length >= SHORTEST_MISSPELT) {
       addTo(this.guessableByInitial, key[0], { key, port });
+    }
   }
 }

@@ -20,14 +20,15 @@ export interface Mention {
 /** "NLRTM", "NL RTM" and "NLD RTM", also with a berth number run on or a key struck twice. */
 function byCode(gazetteer: Gazetteer, words: string[]): Port[] {
   const text = words.join(' ');
+  const isStruckTwice = /^[A-Z]{6}$/.test(text);
   const [, country, place] =
     /^([A-Z]{2}|[A-Z]{2,3}(?= )) ?([A-Z][A-Z2-9]{2})(?:(?:\d|XX)\w*)?$/.exec(
-      text.length === 6 && words.length === 1 ? text.replace(/([A-Z])\1/, '$1') : text,
+      isStruckTwice ? text.replace(/([A-Z])\1/, '$1') : text,
     ) ?? [];
   if (!country) return [];
   const prefix = territoriesNamed([country])?.find(({ centre }) => !centre)?.country ?? country;
   const port = gazetteer.byCode(prefix + place);
-  return port && (isWellKnown(port) || !words.some(isCommon)) ? [port] : [];
+  return port && (isWellKnown(port) || (!isStruckTwice && !words.some(isCommon))) ? [port] : [];
 }
 
 function byCodeEitherWay(gazetteer: Gazetteer, words: string[]): Port[] {
@@ -40,7 +41,9 @@ function byName(words: string[], find: (words: string[]) => Port[]): Port[] {
   const found = find(words).filter(port => isWellKnown(port) || !words.every(isCommon));
   // "Singapore" is a port, but "Holland" is not the one in Michigan.
   const lands = territoriesNamed(words);
-  return lands ? found.filter(port => lands.some(land => liesIn(port, land))) : found;
+  return lands
+    ? found.filter(port => isWellKnown(port) && lands.some(land => liesIn(port, land)))
+    : found;
 }
 
 /** Keeps the ports in any of the territories: of a state's, the one nearest its middle. */
@@ -54,7 +57,7 @@ function within(ports: Port[], territories: Territory[]): Port[] {
 }
 
 /** Takes in a country or state beside the name. One that contradicts it leaves no ports. */
-function withTerritory(mention: Mention, words: string[]): Mention {
+function withTerritory(mention: Mention, words: string[]): Mention | undefined {
   const { ports, start, end } = mention;
   for (let last = words.length; last > end; last--) {
     const beside = words.slice(end, last);
@@ -70,12 +73,10 @@ function withTerritory(mention: Mention, words: string[]): Mention {
   if (inside.length > 0) return { ...mention, ports: inside, start: 0, confirmed: true };
 
   // "Anchorage" is a port only with "Alaska".
-  if (end - start === 1 && isCommon(words[start])) return { ...mention, ports: [] };
+  if (end - start === 1 && isCommon(words[start])) return undefined;
   const after = words.slice(end);
   if (mention.by === 'code' || after.every(isCommon) || !territoriesNamed(after)) return mention;
-  // After a great port's name, two letters are more often a berth than another country.
-  const mayBeBerth = after.join('').length === 2;
-  return { ...mention, ports: ports.filter(port => mayBeBerth && port.rank === 1) };
+  return { ...mention, ports: [] };
 }
 
 function mentionAt(words: string[], start: number, read: Reading): Mention | undefined {
@@ -94,7 +95,7 @@ function scan(words: string[], read: Reading): Mention[] {
   const mentions: Mention[] = [];
   for (let start = 0; start < words.length;) {
     const mention = mentionAt(words, start, read);
-    if (mention?.ports.length) mentions.push(mention);
+    if (mention) mentions.push(mention);
     start = mention?.end ?? start + 1;
   }
   return mentions;
@@ -108,9 +109,9 @@ export function findMentions(gazetteer: Gazetteer, words: string[]): Mention[] {
     const isCode = coded.length > 0 && !territoriesNamed(span);
     return isCode ? { by: 'code', ports: coded } : { by: 'name', ports: named };
   });
-  if (exact.length > 0) return exact;
-  return scan(words, span => {
+  const guess: Reading = span => {
     const isKnown = territoriesNamed(span) || span.every(isCommon) || gazetteer.byName(span).length;
     return { by: 'guess', ports: isKnown ? [] : gazetteer.byNearName(span) };
-  });
+  };
+  return (exact.length > 0 ? exact : scan(words, guess)).filter(({ ports }) => ports.length > 0);
 }

@@ -10,6 +10,7 @@ const LONGEST_TEXT = 60;
 const TELLING_LENGTH = 7;
 const SAME_PLACE_NM = 30;
 export const NEARBY_NM = 250;
+const FERRY_RUN_NM = 500;
 const SAME_SEAS_NM = 3000;
 /** By the port's rank: the busier it is, the likelier that it is meant. */
 const DOUBTS_FORGIVEN = [2, 1, 0, 0];
@@ -27,11 +28,8 @@ export interface Candidate {
 
 const isWeak = ({ withinNm }: Candidate) => withinNm <= NEARBY_NM;
 
-export interface ParsedDestination {
-  candidates: Candidate[];
-  /** "A<>B": she plies between the candidates. */
-  shuttle: boolean;
-}
+/** The namesakes of each end that she may be bound for: one end, or all those of "A<>B". */
+export type ParsedDestination = Candidate[][];
 
 function isDoubtful(port: Port, { by, confirmed, start, end }: Mention, words: string[]): boolean {
   const [before, after] = [words.slice(0, start), words.slice(end)];
@@ -86,7 +84,10 @@ function readLeg(gazetteer: Gazetteer, text: string): Candidate[] {
   const dash = words.length - lastWords.length;
   const joins = findMentions(gazetteer, words).some(({ start, end }) => start < dash && end > dash);
   if (joins) return readPlace(gazetteer, text);
-  const onward = readPlace(gazetteer, lastPart);
+  const onward = readPlace(gazetteer, lastPart).map(({ port, withinNm }) => ({
+    port,
+    withinNm: isWellKnown(port) ? withinNm : Math.min(withinNm, FERRY_RUN_NM),
+  }));
   return !onward.every(isWeak) || lastWords.some(isStrange) ? onward : readPlace(gazetteer, text);
 }
 
@@ -97,10 +98,7 @@ export function parseDestination(gazetteer: Gazetteer, typed: string): ParsedDes
     .replace(WAYPOINT, '')
     .split(ARROW)
     .filter(leg => wordsOf(leg).length > 0);
-  if (BOTH_WAYS.test(text)) {
-    const ends = legs.map(leg => readLeg(gazetteer, leg));
-    return { candidates: ends.flat(), shuttle: legs.length > 1 };
-  }
+  if (BOTH_WAYS.test(text)) return legs.map(leg => readLeg(gazetteer, leg));
   // "NLRTM>" and "NLRTM>???" tell only where she came from.
   if (/\w.*>\W*$/.test(text) && !text.includes('<') && legs.length === 1) legs.pop();
 
@@ -116,5 +114,5 @@ export function parseDestination(gazetteer: Gazetteer, typed: string): ParsedDes
     );
     if (whole) candidates = readPlace(gazetteer, text);
   }
-  return { candidates, shuttle: false };
+  return [candidates];
 }

@@ -5,28 +5,29 @@ import type { PortDirectory } from '../../ports/directory';
 import type { Fix } from '../../tracking/liveVessel';
 import { offCourseDeg } from '../way';
 import { Gazetteer } from './gazetteer';
-import { type ParsedDestination, parseDestination } from './parse';
+import { type Candidate, NEARBY_NM, type ParsedDestination, parseDestination } from './parse';
 
 const TEXTS_KEPT = 100_000;
-const NEARBY_NM = 250;
 /** A namesake one rank smaller is chosen only when it is this many times nearer. */
 const RANK_WORTH = 3;
 
 /** The port that a typed destination names; for a terminal, its parent port. */
 export type DestinationResolver = (text: string | null, fix: Fix | null) => Port | undefined;
 
-function choose({ candidates, shuttle }: ParsedDestination, fix: Fix | null): Port | undefined {
-  const [{ port: first, withinNm }] = candidates;
-  if (candidates.length === 1 && withinNm === Infinity && !shuttle) return first;
+function likeliestOf(namesakes: Candidate[], fix: Fix | null): Port | undefined {
+  if (namesakes.length === 1 && namesakes[0].withinNm === Infinity) return namesakes[0].port;
   const awayNm = (port: Port) => (fix ? distanceNm(fix, port) : NEARBY_NM);
-  const isAstern = (port: Port) => !!fix && (offCourseDeg(fix, bearingDeg(fix, port)) ?? 0) > 90;
   const unlikelihood = (port: Port) => (awayNm(port) + NEARBY_NM / 10) * RANK_WORTH ** port.rank;
+  return namesakes
+    .flatMap(({ port, withinNm }) => (awayNm(port) < withinNm ? port : []))
+    .sort((a, b) => unlikelihood(a) - unlikelihood(b))
+    .at(0);
+}
 
-  const ports = candidates
-    .filter(candidate => awayNm(candidate.port) < candidate.withinNm)
-    .map(({ port }) => port);
-  if (!shuttle) return ports.sort((a, b) => unlikelihood(a) - unlikelihood(b)).at(0);
-  return ports.findLast(port => !isAstern(port));
+function choose(ends: ParsedDestination, fix: Fix | null): Port | undefined {
+  if (ends.length === 1) return likeliestOf(ends[0], fix);
+  const isAstern = (port: Port) => !!fix && (offCourseDeg(fix, bearingDeg(fix, port)) ?? 0) > 90;
+  return ends.map(end => likeliestOf(end, fix)).findLast(port => port && !isAstern(port));
 }
 
 export function createResolver(ports: Pick<PortDirectory, 'all'>): DestinationResolver {
@@ -41,7 +42,7 @@ export function createResolver(ports: Pick<PortDirectory, 'all'>): DestinationRe
     }
     let parsed = parsedTexts.get(text);
     if (!parsed) parsedTexts.set(text, (parsed = parseDestination(gazetteer, text)));
-    const port = parsed.candidates.length > 0 ? choose(parsed, fix) : undefined;
+    const port = choose(parsed, fix);
     return port?.parentLocode ? (gazetteer.byCode(port.parentLocode) ?? port) : port;
   };
 }

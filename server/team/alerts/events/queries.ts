@@ -32,6 +32,16 @@ export async function insertEvents(db: Db, fired: FiredEvent[]): Promise<FiredEv
   return fired.filter(({ event }) => ids.has(event.id));
 }
 
+const COLUMNS = `id, team_id AS "teamId", rule_id AS "ruleId", vessel_id AS "vesselId",
+  vessel_name AS "vesselName", imo, trigger, occurred_at AS "occurredAt", detail, read`;
+
+export const eventsWithIds = (db: Db, ids: string[]) =>
+  rows<AlertEvent & { userId: string }>(
+    db,
+    `SELECT ${COLUMNS}, owner_id AS "userId" FROM alert_events WHERE id = ANY($1) ORDER BY position`,
+    [ids],
+  );
+
 interface EventFilter {
   unread: boolean;
   before?: [occurredAt: string, position: number];
@@ -40,9 +50,7 @@ interface EventFilter {
 export const listEvents = (db: Db, { teamId, userId }: Member, { unread, before }: EventFilter) =>
   rows<AlertEvent & { position: number }>(
     db,
-    `SELECT id, position, team_id AS "teamId", rule_id AS "ruleId", vessel_id AS "vesselId",
-       vessel_name AS "vesselName", imo, trigger, occurred_at AS "occurredAt", detail, read
-     FROM alert_events
+    `SELECT ${COLUMNS}, position FROM alert_events
      WHERE team_id = $1 AND owner_id = $2 AND NOT ($3 AND read)
        AND ($4::timestamptz IS NULL OR (occurred_at, position) < ($4, $5))
      ORDER BY occurred_at DESC, position DESC LIMIT ${PAGE_LIMIT}`,

@@ -39,7 +39,10 @@ export class RuleBook {
     const lists = listIds.length > 0 ? await membersOfLists(this.services.db, listIds) : [];
 
     // From here on nothing waits, so no report meets a half-changed book.
-    const outdated = [...this.active.values()].filter(({ rule }) => concerns(rule, changed));
+    const isOneRule = changed && (this.active.has(changed) || stored[0]?.id === changed);
+    const outdated = isOneRule
+      ? [this.active.get(changed) ?? []].flat()
+      : [...this.active.values()].filter(({ rule }) => concerns(rule, changed));
     const touched = new Set(stored.map(rule => this.add(rule)));
     for (const active of outdated) {
       this.watches.remove(active);

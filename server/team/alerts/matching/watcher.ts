@@ -3,16 +3,16 @@ import type { PendingWrite, Watcher } from '../../../maritime/tracking/watcher';
 import { ACCESS_CHANGED } from '../../accounts/sessions';
 import { LIST_CHANGED } from '../../lists/lists';
 import { REGION_CHANGED } from '../../regions/regions';
+import type { AlertMail } from '../events/mail';
 import { type FiredEvent, insertEvents } from '../events/queries';
+import { announceEvents } from '../events/relay';
 import { RULE_CHANGED } from '../rules/rules';
 import { Engine } from './engine';
 import { openHandshake } from './handshake';
 import type { Journal } from './journal';
 import { storeMarks } from './queries';
 
-type Deliver = (fired: FiredEvent) => void;
-
-function pendingWrite(journal: Journal, deliver: Deliver): PendingWrite | undefined {
+function pendingWrite(journal: Journal, mail: AlertMail): PendingWrite | undefined {
   const { events, marks } = journal.take();
   if (events.length + marks.length === 0) return undefined;
   let stored: FiredEvent[] = [];
@@ -20,13 +20,16 @@ function pendingWrite(journal: Journal, deliver: Deliver): PendingWrite | undefi
     async write(tx) {
       if (events.length > 0) stored = await insertEvents(tx, events);
       if (marks.length > 0) await storeMarks(tx, marks);
+      await announceEvents(tx, stored);
     },
-    afterCommit: () => stored.forEach(deliver),
+    afterCommit() {
+      for (const { email, ownerId, event } of stored) if (email) mail.add(ownerId, event);
+    },
   };
 }
 
 /** Matches the live feed against the rules, and keeps those in step with the database. */
-export function alertWatcher(services: Services, deliver: Deliver): Watcher {
+export function alertWatcher(services: Services, mail: AlertMail): Watcher {
   const { signals, layers, fleet, log } = services;
   let engine: Engine | undefined;
   let loading = Promise.resolve();
@@ -69,6 +72,6 @@ export function alertWatcher(services: Services, deliver: Deliver): Watcher {
       outdated = false;
       engine?.tick(now);
     },
-    drain: () => engine && pendingWrite(engine.book.journal, deliver),
+    drain: () => engine && pendingWrite(engine.book.journal, mail),
   };
 }

@@ -31,10 +31,11 @@ const NONE: readonly Watch[] = [];
 /** Finds a vessel's rules in one look-up, however many rules and lists there are. */
 export class Watches {
   readonly bySubject = new Map<string, Watch>();
-  private readonly byVesselKey = new Map<number, readonly Watch[]>();
+  /** Keys are small and dense, and an array is read several times faster than a map. */
+  private readonly byVesselKey: (readonly Watch[])[] = [];
 
   on(vessel: LiveVessel): readonly Watch[] {
-    return this.byVesselKey.get(vessel.key) ?? NONE;
+    return vessel.key < this.byVesselKey.length ? this.byVesselKey[vessel.key] : NONE;
   }
 
   add(active: ActiveRule): Watch {
@@ -66,13 +67,21 @@ export class Watches {
     for (const vessel of watch.vessels) {
       if (vessels.has(vessel)) continue;
       for (const { recorder } of watch.rules) recorder.forget(vessel.key);
-      const others = this.on(vessel).filter(other => other !== watch);
-      if (others.length > 0) this.byVesselKey.set(vessel.key, others);
-      else this.byVesselKey.delete(vessel.key);
+      this.put(
+        vessel,
+        this.on(vessel).filter(other => other !== watch),
+      );
     }
+    const alone = [watch];
     for (const vessel of vessels) {
-      if (!watch.vessels.has(vessel)) this.byVesselKey.set(vessel.key, [...this.on(vessel), watch]);
+      if (watch.vessels.has(vessel)) continue;
+      this.put(vessel, this.on(vessel).length > 0 ? [...this.on(vessel), watch] : alone);
     }
     watch.vessels = vessels;
+  }
+
+  private put({ key }: LiveVessel, watches: readonly Watch[]): void {
+    while (this.byVesselKey.length < key) this.byVesselKey.push(NONE);
+    this.byVesselKey[key] = watches;
   }
 }

@@ -6,8 +6,8 @@ import type { Forecast } from '../../../maritime/voyage/voyages';
 export interface Matcher {
   onMove?(vessel: LiveVessel, from: Fix | null, to: Fix): void;
   onFact?(vessel: LiveVessel, fact: Fact): void;
-  /** Soon after she has moved. Forecasts are costly, so not after every report. */
+  /** In rounds, since forecasts cost too much to follow every report. */
   onForecast?(vessel: LiveVessel, forecast: Forecast, at: number): void;
-  /** Every few seconds, whether or not she reports. */
+  /** In rounds, whether or not she reports. */
   onClock?(vessel: LiveVessel, now: number): void;
 }

@@ -4,7 +4,7 @@ import { bearingDeg, METRES_PER_NM, wrapDegrees } from '../../../../domain/geo';
 import { HOUR } from '../../../../domain/time';
 import { FlatPolygon } from '../../../core/geodata/flatPolygon';
 import { distanceToLineNm, lineCrossing } from '../../../core/geodata/lines';
-import { boundsOf, flattenArea } from '../../../core/geodata/rings';
+import { type Bounds, boundsOf, flattenArea } from '../../../core/geodata/rings';
 import type { Fix } from '../../../maritime/tracking/liveVessel';
 import type { Recorder } from '../matching/journal';
 import type { Matcher } from './matcher';
@@ -19,9 +19,13 @@ const BOUND = ['north', 'east', 'south', 'west'];
 const acrossGap = (from: Fix, to: Fix) =>
   to.at - from.at > GAP_MS ? ` ${between(from.at, to.at)}` : '';
 
+/** A quick test that rules out nearly every leg. */
+const spansLatitudeOf = ({ south, north }: Bounds, from: Fix, to: Fix) =>
+  Math.max(from.lat, to.lat) >= south && Math.min(from.lat, to.lat) <= north;
+
 /** A mark means that she has crossed and is not yet clear of the line. */
 export function lineMatcher(recorder: Recorder, { coordinates: line }: Line): Matcher {
-  const { south, north } = boundsOf(line);
+  const bounds = boundsOf(line);
   const isClear = (fix: Fix) => distanceToLineNm(fix, line) >= LINE_CLEAR_NM;
   return {
     onMove(vessel, from, to) {
@@ -29,7 +33,7 @@ export function lineMatcher(recorder: Recorder, { coordinates: line }: Line): Ma
         if (isClear(to)) recorder.forget(vessel.key);
         return;
       }
-      if (!from || Math.max(from.lat, to.lat) < south || Math.min(from.lat, to.lat) > north) return;
+      if (!from || !spansLatitudeOf(bounds, from, to)) return;
       const share = lineCrossing(from, to, line);
       if (share === null) return;
 
@@ -46,6 +50,7 @@ export function lineMatcher(recorder: Recorder, { coordinates: line }: Line): Ma
 }
 
 class Outline {
+  readonly bounds: Bounds;
   private readonly polygons: FlatPolygon[];
   private readonly rings: number[][][];
 
@@ -53,6 +58,7 @@ class Outline {
     const flat = flattenArea(area);
     this.polygons = flat.map(rings => new FlatPolygon(rings));
     this.rings = flat.flat();
+    this.bounds = boundsOf(this.rings.flat());
   }
 
   holds({ lat, lon }: Fix): boolean {
@@ -93,6 +99,7 @@ export function regionMatcher(recorder: Recorder, name: string, area: Area): Mat
   return {
     onMove(vessel, from, to) {
       const wasHugging = recorder.marks.has(vessel.key);
+      if (!wasHugging && !spansLatitudeOf(outline.bounds, from ?? to, to)) return;
       const wasStaying = wasHugging || (from !== null && outline.holds(from));
       const inside = outline.holds(to);
       const entered = !wasStaying && (inside || (from !== null && outline.isCrossed(from, to)));

@@ -45,7 +45,7 @@ test('the ETA follows the route that fits her course, at her recent speed', asyn
   const [suez, cape] = [await sailing(257000001, 290), await sailing(257000002, 228)];
   expect(suez).toMatchObject({ predictedDestLocode: 'NLRTM', prediction: { confidence: 'high' } });
   expect(suez.etaBasis.via).toContain('suez');
-  expect(cape.etaBasis.via).toContain('good-hope');
+  expect(cape.etaBasis.via).toContain('cape-of-good-hope');
   expect(cape.etaBasis.speedKn).toBe(14.9);
   const hours = (Date.parse(cape.etaPredicted) - minutes(121)) / 3_600_000;
   expect(hours).toBeCloseTo(cape.etaBasis.distanceNm / 14.9, 1);

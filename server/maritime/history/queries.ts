@@ -1,5 +1,4 @@
 import { type Db, execute, row, rows, type Transaction } from '../../core/database';
-import { copyRows } from './copy';
 import { type BucketedRecords, BUCKETS } from './records';
 
 /** Packed positions of one vessel within one UTC day. */
@@ -12,19 +11,38 @@ export interface PackedDay {
 const PACKED = 'vessel_key AS key, day, points';
 export const DAYS_PER_PARTITION = 7;
 
-const copyPacked = (tx: Transaction, table: string, packed: PackedDay[]) =>
-  copyRows(
-    tx,
-    `${table} (vessel_key, day, points)`,
-    packed.map(({ key, day, points }) => [key, day, points]),
-  );
+/**
+ * Concatenates buffers into one binary parameter, with the 1-based offset and length of each.
+ * pg would encode a `bytea[]` parameter as hex text.
+ */
+function concatBuffers(buffers: Buffer[]): [bytes: Buffer, offsets: number[], lengths: number[]] {
+  const offsets: number[] = [];
+  let offset = 1;
+  for (const buffer of buffers) {
+    offsets.push(offset);
+    offset += buffer.length;
+  }
+  return [Buffer.concat(buffers), offsets, buffers.map(buffer => buffer.length)];
+}
 
-export const appendToJournal = (tx: Transaction, positions: BucketedRecords) =>
-  copyRows(
-    tx,
-    'track_journal (bucket, records)',
-    positions.buckets().map(({ bucket, records }) => [bucket, records]),
+const SELECT_INPUT_DAYS = `SELECT vessel_key, day, substr($3::bytea, start, size) AS points
+  FROM unnest($1::int[], $2::int[], $4::int[], $5::int[]) slice (vessel_key, day, start, size)`;
+
+async function executeWithDays(tx: Transaction, sql: string, days: PackedDay[]): Promise<void> {
+  if (days.length === 0) return;
+  const points = concatBuffers(days.map(packed => packed.points));
+  await tx.query(sql, [days.map(({ key }) => key), days.map(({ day }) => day), ...points]);
+}
+
+export async function appendToJournal(tx: Transaction, positions: BucketedRecords): Promise<void> {
+  const buckets = positions.buckets();
+  await tx.query(
+    `INSERT INTO track_journal (bucket, records)
+     SELECT bucket, substr($2::bytea, start, size)
+     FROM unnest($1::int[], $3::int[], $4::int[]) slice (bucket, start, size)`,
+    [buckets.map(({ bucket }) => bucket), ...concatBuffers(buckets.map(({ records }) => records))],
   );
+}
 
 /** Removes and returns the records of the first bucket that has any, from `bucket` round. */
 export const takeJournalBucket = (tx: Transaction, bucket: number) =>
@@ -41,7 +59,7 @@ export const takeJournalBucket = (tx: Transaction, bucket: number) =>
   );
 
 export const insertPieces = (tx: Transaction, pieces: PackedDay[]) =>
-  copyPacked(tx, 'track_pieces', pieces);
+  executeWithDays(tx, `INSERT INTO track_pieces ${SELECT_INPUT_DAYS}`, pieces);
 
 /** Removes and returns the pieces before a day, of a few vessels that come after `afterKey`. */
 export const takePieces = (tx: Transaction, afterKey: number, beforeDay: number, about: number) =>
@@ -71,17 +89,15 @@ export async function lockDays(tx: Transaction, days: Omit<PackedDay, 'points'>[
 }
 
 export const insertDays = (tx: Transaction, days: PackedDay[]) =>
-  copyPacked(tx, 'track_days', days);
+  executeWithDays(tx, `INSERT INTO track_days ${SELECT_INPUT_DAYS}`, days);
 
-export async function updateDays(tx: Transaction, days: PackedDay[]): Promise<void> {
-  if (days.length === 0) return;
-  await tx.query(
-    `UPDATE track_days stored SET points = given.points
-     FROM unnest($1::int[], $2::int[], $3::bytea[]) given (vessel_key, day, points)
-     WHERE (stored.vessel_key, stored.day) = (given.vessel_key, given.day)`,
-    [days.map(({ key }) => key), days.map(({ day }) => day), days.map(({ points }) => points)],
+export const updateDays = (tx: Transaction, days: PackedDay[]) =>
+  executeWithDays(
+    tx,
+    `UPDATE track_days stored SET points = input.points FROM (${SELECT_INPUT_DAYS}) input
+     WHERE (stored.vessel_key, stored.day) = (input.vessel_key, input.day)`,
+    days,
   );
-}
 
 export async function ensurePartitions(db: Db, days: number[]): Promise<void> {
   const existing = await partitionWeeks(db);

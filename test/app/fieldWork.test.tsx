@@ -12,7 +12,14 @@ const note = {
   ...{ id: 'n1', authorId: 'ben', authorName: 'Ben', text: 'All fast', photoKeys: ['key'] },
   ...{ createdAt: at, receivedAt: '2023-07-05T01:00:00.000Z' },
 };
-const task = { ...ship, id: 't1', title: 'Inspect the holds', dueAt: at, dueBasis: 'fixed' };
+const task = {
+  ...ship,
+  id: 't1',
+  assigneeId: null,
+  title: 'Inspect the holds',
+  dueAt: at,
+  dueBasis: 'fixed',
+};
 
 async function openShip(script = {}, device = fakeDevice()) {
   const server = await renderApp({
@@ -118,7 +125,15 @@ test("the report gives port time and UTC, and opens in the system's viewer (B51)
   const device = fakeDevice();
   const visit = { locode: 'ITGOA', portName: 'Genoa', timeZone: 'Europe/Rome', visitAt: at };
   const call = { ...visit, area: 'berth', arrivedAt: at, departedAt: null };
-  const report = { ...visit, vessel, madeAt: at, calls: [call], notes: [note], tasks: [task] };
+  const report = {
+    ...visit,
+    vessel,
+    madeAt: at,
+    calls: [call],
+    notes: [note],
+    portNoteCount: 0,
+    tasks: [task],
+  };
   const script = {
     'GET /vessels/v1/port-calls': page(call),
     [`GET /vessels/v1/visits/${encodeURIComponent(at)}/report`]: report,

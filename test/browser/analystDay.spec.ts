@@ -65,7 +65,7 @@ test('an analyst imports a sheet, finds ships for Rotterdam, prices two routes a
 
   await test.step('import 140 ships with private columns', async () => {
     await tab(page, 'Lists').click();
-    await row(/Import/).click();
+    await button(page, 'From a spreadsheet').click();
     const choosing = page.waitForEvent('filechooser');
     await button(page, 'Choose a file').click();
     await (await choosing).setFiles(roadstead.file('Aframaxes.xlsx', await positionList(ships)));

@@ -66,14 +66,23 @@ export async function findReach(
 
   const { vessels, hidden } = await selectVessels(services, teamId, query);
   const field = services.router.fieldTo(port, query.avoid);
+  const locode = trafficLocode(port);
+  function getSeaDistanceNm({ fix, call, particulars: { loaM, beamM }, draughtM }: LiveVessel) {
+    if (!fix || isStale(fix, now)) return null;
+    if (call?.locode === locode && call.area) return 0;
+    if (distanceNm(fix, port) > rangeNm) return null;
+    return field.distanceFrom(fix, { loaM, beamM, draughtM });
+  }
+
   const found: Approach[] = [];
   for (const vessel of vessels) {
-    const { fix, particulars, draughtM } = vessel;
-    if (!fix || isStale(fix, now) || distanceNm(fix, port) > rangeNm) continue;
-    const ship = { loaM: particulars.loaM, beamM: particulars.beamM, draughtM };
-    const bySea = field.distanceFrom(fix, ship);
-    if (bySea === null || bySea > rangeNm) continue;
-    found.push({ vessel, distanceNm: bySea, etaAt: now + (bySea / speedKn) * HOUR });
+    const seaDistanceNm = getSeaDistanceNm(vessel);
+    if (seaDistanceNm === null || seaDistanceNm > rangeNm) continue;
+    found.push({
+      vessel,
+      distanceNm: seaDistanceNm,
+      etaAt: now + (seaDistanceNm / speedKn) * HOUR,
+    });
   }
 
   const sorted = inOrder(found, query);

@@ -23,6 +23,8 @@ import type { Arrival, Call, CallState, Spot } from './state';
 const SWING_NM = 500 / METRES_PER_NM;
 /** Where no outline says where a berth or anchorage ends, it ends this far from her spot. */
 const REACH_NM: Record<CallArea, number> = { berth: 1, anchorage: 2 };
+/** After a berth call, the visit ends at this distance from every area of the port. */
+const DEPARTURE_DISTANCE_NM = 5;
 const SETTLED_AFTER_MS = 45 * MINUTE;
 
 /** The state during a visit. */
@@ -108,8 +110,11 @@ function hasLeftPort({ latest, spot }: Visit, leg: Leg): boolean {
   const { from, to, waters } = leg;
   const harbour = waters.harbour(latest.locode);
   if (!harbour || to.at - from.at > STALE_AFTER_MS) return true;
-  const inbound = latest.area === 'anchorage' && harbour.isNearer(to, spot);
-  return !inbound && !harbour.surrounds(to) && !isLeap(leg);
+  const isWithinPort =
+    latest.area === 'anchorage'
+      ? harbour.surrounds(to) || harbour.isNearer(to, spot)
+      : harbour.surrounds(to) && harbour.holds(to, DEPARTURE_DISTANCE_NM);
+  return !isWithinPort && !isLeap(leg);
 }
 
 /** `begun` is the change that closed her call on this same report. */

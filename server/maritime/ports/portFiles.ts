@@ -48,7 +48,7 @@ type Column = keyof typeof COLUMNS;
 
 const LAYOUT: Layout<Column> = {
   columns: COLUMNS,
-  required: ['name', ['lat', 'coordinates'], ['lon', 'coordinates']],
+  required: ['name', ['lat', 'coordinates']],
 };
 
 /** UNECE's own files have no header, and these columns in this order. */

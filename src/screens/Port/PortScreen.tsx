@@ -1,17 +1,24 @@
 import { useEffect, useMemo, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { formatPortTime } from '../../../domain/ports/localTime';
 import type { PortDetail } from '../../../domain/ports/port';
 import type { NamedSubject } from '../../../domain/subjects';
 import { SECOND } from '../../../domain/time';
+import { ActionTiles } from '../../components/ActionTiles';
 import { Column, TabChips, Waiting } from '../../components/common';
+import { AddToListSheet } from '../../components/lists/AddToListSheet';
 import { portCaption } from '../../components/ports/PortRow';
 import { type HeaderAction, Screen } from '../../components/Screen';
 import { useRememberSubject } from '../../hooks/useRememberSubject';
 import { useScreenNavigation, useScreenParams } from '../../hooks/useScreen';
 import { usePortQuery } from '../../store/portsApi';
-import { space, themedStyles, useWide } from '../../styles';
-import { PortActions } from './PortActions';
+import { PANEL_WIDTH, space, themedStyles, useWide } from '../../styles';
+import { ActionsSheet } from './ActionsSheet';
 import { PORT_TABS } from './tabs';
+import { usePortActions } from './usePortActions';
+
+/** Below this window height, the actions are in a menu so that the list stays visible. */
+const MIN_HEIGHT_FOR_ACTION_TILES = 660;
 
 function useLocalTime(timeZone: string): string {
   const [time, setTime] = useState(() => formatPortTime(Date.now(), timeZone));
@@ -33,6 +40,15 @@ function OpenPort({ port }: { port: PortDetail }) {
   );
   useRememberSubject(subject);
   const subtitle = `${portCaption(port)}\nLocal time ${useLocalTime(port.timeZone)}`;
+  const [sheet, setSheet] = useState<'actions' | 'lists'>();
+  const closeSheet = () => setSheet(undefined);
+  const actions = usePortActions(port, () => setSheet('lists'));
+  const menuAction: HeaderAction | false = useWindowDimensions().height <
+    MIN_HEIGHT_FOR_ACTION_TILES && {
+    label: 'Actions',
+    icon: 'dots-vertical',
+    onPress: () => setSheet('actions'),
+  };
   const resize: HeaderAction | false = useWide() && {
     label: full ? 'Show beside the map' : 'Expand to full width',
     icon: full ? 'arrow-collapse' : 'arrow-expand',
@@ -40,9 +56,13 @@ function OpenPort({ port }: { port: PortDetail }) {
   };
 
   return (
-    <Screen fill title={port.name} subtitle={subtitle} actions={[resize]}>
+    <Screen fill title={port.name} subtitle={subtitle} actions={[resize, menuAction]}>
       <Column style={styles.top}>
-        <PortActions subject={subject} />
+        {!menuAction && (
+          <View style={styles.tiles}>
+            <ActionTiles actions={actions} />
+          </View>
+        )}
         <TabChips
           label="Port"
           choices={PORT_TABS}
@@ -53,6 +73,10 @@ function OpenPort({ port }: { port: PortDetail }) {
         />
       </Column>
       <Panel port={port} subject={subject} />
+      {sheet === 'actions' && (
+        <ActionsSheet title={port.name} actions={actions} onClose={closeSheet} />
+      )}
+      {sheet === 'lists' && <AddToListSheet subject={subject} onClose={closeSheet} />}
     </Screen>
   );
 }
@@ -69,6 +93,7 @@ export function PortScreen() {
 }
 
 const useStyles = themedStyles(palette => ({
+  tiles: { maxWidth: PANEL_WIDTH },
   top: {
     paddingHorizontal: space.gutter,
     paddingVertical: space.md,

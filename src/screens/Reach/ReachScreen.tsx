@@ -140,7 +140,9 @@ export function ReachScreen() {
     />
   );
   const card = (item: Arrival) => ({
-    detail: <Pill label={format.distance(item.distanceNm)} />,
+    detail: (
+      <Pill label={item.distanceNm === 0 ? 'In the port' : format.distance(item.distanceNm)} />
+    ),
     note: [
       `Earliest ${format.dateTime(item.etaUtc)}`,
       item.loadCondition !== 'unknown' && `${loadLabel(item.loadCondition)} (est.)`,

@@ -3,7 +3,8 @@ import fc from 'fast-check';
 import { travel } from '../../../../domain/geo';
 import { MINUTE } from '../../../../domain/time';
 import { stepCall } from '../../../../server/maritime/calls/step';
-import { box, openDirectory, QUAY, ROADS } from '../ports/places';
+import { box } from '../../../support/geoJson';
+import { openDirectory, QUAY, ROADS } from '../ports/places';
 
 const BISCAY = { lat: 45, lon: -8 };
 const OFFSHORE = { lat: 52.6, lon: 3.2 };
@@ -12,7 +13,7 @@ const imported = (kind, ...sides) => ({
   kind,
   source: 'imported',
   name: null,
-  geometry: { type: 'MultiPolygon', coordinates: [box(...sides).coordinates] },
+  geometry: { type: 'MultiPolygon', coordinates: [box(...sides).geometry.coordinates] },
 });
 const watersWith = async (...areas) => (await openDirectory(areas)).areas();
 

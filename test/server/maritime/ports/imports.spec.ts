@@ -3,8 +3,9 @@ import { portAreaImporter } from '../../../../server/maritime/ports/areaImporter
 import { PORTS_CHANGED } from '../../../../server/maritime/ports/directory';
 import { portImporter } from '../../../../server/maritime/ports/importer';
 import { learnAreas } from '../../../../server/maritime/ports/learning';
+import { box, geoJson, spot } from '../../../support/geoJson';
 import { expect, test } from '../../../support/server';
-import { box, hearAll, namesIn, sailing } from './places';
+import { hearAll, namesIn, sailing } from './places';
 
 async function runImport(roadstead, importer, files, options = {}) {
   const { services } = roadstead.server;
@@ -75,30 +76,24 @@ test('port lists merge without doubles, and team data keeps its port (B41, B42)'
   });
 });
 
-const areas = (...features) =>
-  JSON.stringify({
-    type: 'FeatureCollection',
-    features: features.map(([properties, geometry]) => ({ type: 'Feature', properties, geometry })),
-  });
-
 test('areas find their port by code, name or place, and a repeat replaces them', async ({
   roadstead,
 }) => {
   const ada = await roadstead.admin();
-  const roads = box(3.6, 51.9, 3.7, 52);
+  const anchorage = box(3.6, 51.9, 3.7, 52, { LOCODE: 'nl rtm', Kind: 'Anchorage' });
   const kindsAt = async locode =>
     (await ada.get(`/ports/${locode}`)).areas.map(area => `${area.source} ${area.kind}`);
-  const file = areas(
-    [{ LOCODE: 'nl rtm', Kind: 'Anchorage' }, roads],
-    [{ name: 'Port of Antwerp', type: 'quay' }, box(3.8, 51.33, 3.82, 51.35)],
-    [{}, box(9.8, 53.5, 10, 53.56)],
-    [{ locode: 'NLRTM' }, box(51.9, 3.6, 52, 3.7)],
-    [{ locode: 'ZZZZZ' }, roads],
-    [{ locode: 'NLRTM' }, { type: 'Point', coordinates: [4, 52] }],
+  const file = geoJson(
+    anchorage,
+    box(3.8, 51.33, 3.82, 51.35, { name: 'Port of Antwerp', type: 'quay' }),
+    box(9.8, 53.5, 10, 53.56),
+    box(51.9, 3.6, 52, 3.7, { locode: 'NLRTM' }),
+    box(3.6, 51.9, 3.7, 52, { locode: 'ZZZZZ' }),
+    spot(4, 52, { locode: 'NLRTM' }),
   );
   const broken = runImport(roadstead, portAreaImporter, {
     'a.json': file,
-    'b.json': areas([{}, box(-30, 0, -29, 1)]),
+    'b.json': geoJson(box(-30, 0, -29, 1)),
   });
   await expect(broken).rejects.toThrow('b.json holds no area that can be used');
   expect(await kindsAt('NLRTM')).toEqual(['approximate mixed']);
@@ -112,7 +107,9 @@ test('areas find their port by code, name or place, and a repeat replaces them',
   expect(await kindsAt('NLRTM')).toEqual(['imported anchorage', 'approximate mixed']);
   expect(await kindsAt('BEANR')).toEqual(['imported berth', 'approximate mixed']);
   expect(await kindsAt('DEHAM')).toEqual(['imported mixed']);
-  expect((await ada.get('/ports/NLRTM')).anchoragePolygon.coordinates).toEqual([roads.coordinates]);
+  expect((await ada.get('/ports/NLRTM')).anchoragePolygon.coordinates).toEqual([
+    anchorage.geometry.coordinates,
+  ]);
 });
 
 test('an anchorage is learned from three merchant ships, and not from tugs', async ({

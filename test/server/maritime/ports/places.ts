@@ -13,12 +13,6 @@ let opened;
 export const shore = () => (opened ??= openShore(cacheDirOf(process.env)));
 export const openDirectory = async (areas = []) => createDirectory(await shore(), [], areas);
 
-export const box = (west, south, east, north) => ({
-  type: 'Polygon',
-  // prettier-ignore
-  coordinates: [[[west, south], [east, south], [east, north], [west, north], [west, south]]],
-});
-
 /** Gathers what one ship sends. Times are in hours before now. */
 export function sailing(serial, name, particulars = {}) {
   const now = Math.floor(Date.now() / SECOND) * SECOND;

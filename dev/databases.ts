@@ -35,6 +35,17 @@ async function onServer<Result>(work: (db: Pool) => Promise<Result>): Promise<Re
   }
 }
 
+/** Refusing connections also terminates the open ones, as a database outage does. */
+export const setConnectionsAllowed = (name: string, isAllowed: boolean) =>
+  onServer(async db => {
+    await db.query(`ALTER DATABASE ${pg.escapeIdentifier(name)} ALLOW_CONNECTIONS ${isAllowed}`);
+    if (isAllowed) return;
+    await db.query(
+      'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = user',
+      [name],
+    );
+  });
+
 /** Answers whether the database is new. */
 export const ensureDatabase = (name: string, template = 'template0') =>
   onServer(async db => {

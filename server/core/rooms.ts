@@ -31,12 +31,24 @@ const roomsOf = ({ userId, roles }: Identity) => [
   ...Object.keys(roles).map(teamRoom),
 ];
 
+/** The adapter does not release its LISTEN client when the connection ends, which leaks a pool slot. */
+function createAdapterPool(pool: Pool): Pool {
+  async function connect() {
+    const client = await pool.connect();
+    client.once('end', () => client.release(true));
+    return client;
+  }
+  return { connect, query: pool.query.bind(pool) } as Pool;
+}
+
 export function openRooms(pool: Pool, gate: Gate, log: Log): Rooms {
   const io = new Server({
     serveClient: false,
     maxHttpBufferSize: 10_000,
     destroyUpgrade: false,
-    adapter: createAdapter(pool, { errorHandler: err => log.warn({ err }, 'socket relay failed') }),
+    adapter: createAdapter(createAdapterPool(pool), {
+      errorHandler: err => log.warn({ err }, 'socket relay failed'),
+    }),
   });
   const identify = (token: unknown) => (typeof token === 'string' ? gate(token) : undefined);
   function socketsOf(userId?: string) {

@@ -29,7 +29,10 @@ export const cases = {
     member: 'allowed',
     prepare: ({ admin }) => createTask(admin).then(() => ({ path: '/tasks' })),
   },
-  'POST /tasks': { member: 'allowed', prepare: () => ({ path: '/tasks', body: plan }) },
+  'POST /tasks': {
+    member: 'allowed',
+    prepare: ({ admin }) => ({ path: '/tasks', body: { ...plan, assigneeId: admin.user.id } }),
+  },
   'PUT /tasks/:id': onTask('', plan),
   'POST /tasks/:id/reopen': onTask('/reopen'),
   'DELETE /tasks/:id': onTask(''),

@@ -89,10 +89,14 @@ function keepData(old: StyleSpecification | undefined, next: StyleSpecification)
   return { ...next, sources: { ...next.sources, ...Object.fromEntries(fed) } };
 }
 
-function retryTiles(map: MapLibre) {
-  for (const [id, { type }] of Object.entries(map.getStyle()?.sources ?? {})) {
-    if (type !== 'geojson') map.refreshTiles(id);
+/** `refreshTiles` never completes for a failed vector tile, so the tile sources are added anew. */
+function reloadTileSources(map: MapLibre, style: StyleSpecification) {
+  const sourceIds = Object.keys(style.sources).filter(id => style.sources[id].type !== 'geojson');
+  for (const layer of style.layers) {
+    if ('source' in layer && sourceIds.includes(layer.source)) map.removeLayer(layer.id);
   }
+  for (const id of sourceIds) map.removeSource(id);
+  map.setStyle(style, { transformStyle: keepData });
 }
 
 const NO_WEBGL = (
@@ -147,7 +151,8 @@ export function MapCanvas(props: MapCanvasProps) {
   }, [map, data]);
 
   useEffect(() => {
-    if (map && reachable && !applied.current.reachable) retryTiles(map);
+    if (map && reachable && !applied.current.reachable)
+      reloadTileSources(map, applied.current.mapStyle);
     applied.current.reachable = reachable;
   }, [map, reachable]);
 

@@ -32,36 +32,41 @@ test('50 queued notes each arrive once through lost replies, disconnects, reload
   await expect(page.getByRole('article')).toHaveCount(50);
 
   const random = seededRandom(7);
-  const met = new Set();
-  const chores = [];
-  let posts = 0;
+  const injectedFaults = new Set();
+  const pendingFaults = [];
+  let postCount = 0;
   link.fault = ({ method, url }) => {
     if (method !== 'POST' || !/^\/(notes|media)/.test(url)) return undefined;
-    const drawn = random.chance(0.3) && random.pick(['lost reply', 'disconnect', 'reload']);
-    const trouble = ++posts === 30 ? '401' : drawn;
-    if (!trouble) return undefined;
-    met.add(trouble);
-    if (trouble === 'lost reply') return 'lose reply';
+    const randomFault = random.chance(0.3) && random.pick(['lost reply', 'disconnect', 'reload']);
+    const fault = ++postCount === 30 ? '401' : randomFault;
+    if (!fault) return undefined;
+    injectedFaults.add(fault);
+    if (fault === 'lost reply') return 'lose reply';
     link.goDown();
-    chores.push(trouble);
+    pendingFaults.push(fault);
     return random.pick(['lose reply', 'cut']);
   };
 
-  while (office.named('note:new').length < 50 || chores.length > 0) {
-    const chore = chores.shift();
-    if (chore === 'reload') await page.reload();
-    if (chore === '401') await ben.post('/auth/sign-out', { everywhere: true });
-    if (chore) link.comeUp();
+  link.comeUp();
+  while (office.named('note:new').length < 50 || pendingFaults.length > 0) {
+    const fault = pendingFaults.shift();
+    if (fault === 'reload') await page.reload();
+    if (fault === '401') await ben.post('/auth/sign-out', { everywhere: true });
+    if (fault) link.comeUp();
     await page.clock.fastForward(1000);
-    if (chore === '401') await signIn(page, roadstead, ben);
+    if (fault === '401') {
+      // The app sees the 401 on its next reconnection attempt.
+      await page.clock.fastForward(5000);
+      await signIn(page, roadstead, ben);
+    }
     await page.evaluate(() => fetch('/health').catch(() => {}));
   }
 
   await expect(shown(page, /^(Pending|Failed)$/)).toHaveCount(0);
-  const summary = notes => notes.map(note => [note.text, note.photoKeys.length]);
-  expect(summary((await ada.get('/notes')).items.reverse())).toEqual(written);
-  expect(summary(office.named('note:new'))).toEqual(written);
-  expect(met.size).toBe(4);
+  const summarizeNotes = notes => notes.map(note => [note.text, note.photoKeys.length]);
+  expect(summarizeNotes((await ada.get('/notes')).items.reverse())).toEqual(written);
+  expect(summarizeNotes(office.named('note:new'))).toEqual(written);
+  expect(injectedFaults.size).toBe(4);
 });
 
 test('a note fails after three tries and steps aside; the next user sees neither it nor a draft', async ({

@@ -35,15 +35,17 @@ async function onServer<Result>(work: (db: Pool) => Promise<Result>): Promise<Re
   }
 }
 
+const terminateOwnConnections = (db: Pool, name: string) =>
+  db.query(
+    'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = user',
+    [name],
+  );
+
 /** Refusing connections also terminates the open ones, as a database outage does. */
 export const setConnectionsAllowed = (name: string, isAllowed: boolean) =>
   onServer(async db => {
     await db.query(`ALTER DATABASE ${pg.escapeIdentifier(name)} ALLOW_CONNECTIONS ${isAllowed}`);
-    if (isAllowed) return;
-    await db.query(
-      'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = user',
-      [name],
-    );
+    if (!isAllowed) await terminateOwnConnections(db, name);
   });
 
 /** Answers whether the database is new. */
@@ -55,5 +57,9 @@ export const ensureDatabase = (name: string, template = 'template0') =>
     return true;
   });
 
+/** `WITH (FORCE)` fails for a role without superuser rights while autovacuum is connected. */
 export const dropDatabase = (name: string) =>
-  onServer(db => execute(db, `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`));
+  onServer(async db => {
+    await terminateOwnConnections(db, name);
+    await db.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)}`);
+  });

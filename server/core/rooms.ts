@@ -73,9 +73,11 @@ export function openRooms(pool: Pool, gate: Gate, log: Log): Rooms {
     toTeam: (teamId, event, payload) => io.to(teamRoom(teamId)).emit(event, { teamId, ...payload }),
     toUser: (userId, event, payload) => io.to(userRoom(userId)).emit(event, payload),
     toMemberHere({ teamId, userId }, event, payload) {
-      for (const socket of socketsOf(userId)) {
-        if (socket.rooms.has(teamRoom(teamId))) socket.emit(event, { teamId, ...payload });
-      }
+      const socketIds = socketsOf(userId)
+        .filter(socket => socket.rooms.has(teamRoom(teamId)))
+        .map(socket => socket.id);
+      // `to([])` would address every socket.
+      if (socketIds.length > 0) io.local.to(socketIds).emit(event, { teamId, ...payload });
     },
     toEveryone: (event, payload) => io.emit(event, payload),
     async review(userId) {

@@ -13,6 +13,8 @@ const best = new Int32Array(4 ** MAX_DEPTH).fill(-1);
 
 const gridX = (lon: number) => (xOfLon(lon) * SIDE) & (SIDE - 1);
 const gridY = (lat: number) => (yOfLat(lat) * SIDE) | 0;
+const getBucket = (x: number, y: number) =>
+  ((y >> (BITS - BUCKET_LEVEL)) << BUCKET_LEVEL) | (x >> (BITS - BUCKET_LEVEL));
 
 export interface Square {
   level: number;
@@ -39,57 +41,63 @@ export function covers(
 
 /** Points sorted into buckets by counting, which is quick enough to do anew every second. */
 export class PointGrid {
+  // These four arrays are in bucket order, so that `thin` reads them sequentially.
+  private readonly pointIndexes: Int32Array;
   private readonly xs: Int32Array;
   private readonly ys: Int32Array;
-  /** Point numbers, bucket after bucket, and where each bucket starts among them. */
-  private readonly order: Int32Array;
-  private readonly starts = new Int32Array(4 ** BUCKET_LEVEL + 1);
+  private readonly ranks: Float64Array;
+  private readonly bucketOffsets = new Int32Array(4 ** BUCKET_LEVEL + 1);
 
   /** Where points crowd, the one with the lowest rank is kept. */
-  constructor(
-    points: readonly LatLon[],
-    private readonly ranks: ArrayLike<number>,
-  ) {
+  constructor(points: readonly LatLon[], ranks: ArrayLike<number>) {
     const count = points.length;
-    const xs = (this.xs = new Int32Array(count));
-    const ys = (this.ys = new Int32Array(count));
-    const order = (this.order = new Int32Array(count));
-    const { starts } = this;
-    const shift = BITS - BUCKET_LEVEL;
-    const bucketOf = (point: number) =>
-      ((ys[point] >> shift) << BUCKET_LEVEL) | (xs[point] >> shift);
-
-    for (let point = 0; point < count; point++) {
-      xs[point] = gridX(points[point].lon);
-      ys[point] = gridY(points[point].lat);
-      starts[bucketOf(point)]++;
+    const { bucketOffsets } = this;
+    const xs = new Int32Array(count);
+    const ys = new Int32Array(count);
+    for (let index = 0; index < count; index++) {
+      xs[index] = gridX(points[index].lon);
+      ys[index] = gridY(points[index].lat);
+      bucketOffsets[getBucket(xs[index], ys[index])]++;
     }
-    for (let bucket = 1; bucket < starts.length; bucket++) starts[bucket] += starts[bucket - 1];
-    for (let point = 0; point < count; point++) order[--starts[bucketOf(point)]] = point;
+    for (let bucket = 1; bucket < bucketOffsets.length; bucket++) {
+      bucketOffsets[bucket] += bucketOffsets[bucket - 1];
+    }
+
+    this.pointIndexes = new Int32Array(count);
+    this.xs = new Int32Array(count);
+    this.ys = new Int32Array(count);
+    this.ranks = new Float64Array(count);
+    for (let index = 0; index < count; index++) {
+      const offset = --bucketOffsets[getBucket(xs[index], ys[index])];
+      this.pointIndexes[offset] = index;
+      this.xs[offset] = xs[index];
+      this.ys[offset] = ys[index];
+      this.ranks[offset] = ranks[index];
+    }
   }
 
   /** The best point in each of a square's cells, 2^depth to a side. The best of them come first. */
   thin({ level, column, row }: Square, depth: number): number[] {
-    const { xs, ys, order, starts, ranks } = this;
+    const { xs, ys, pointIndexes, bucketOffsets, ranks } = this;
     const span = 2 ** (BUCKET_LEVEL - level);
     const [left, top, width] = [Math.floor(column * span), Math.floor(row * span), Math.ceil(span)];
     const shift = BITS - level - depth;
-    const taken: number[] = [];
+    const occupiedCells: number[] = [];
 
     for (let bucketRow = top; bucketRow < top + width; bucketRow++) {
-      const first = (bucketRow << BUCKET_LEVEL) + left;
-      for (let place = starts[first]; place < starts[first + width]; place++) {
-        const point = order[place];
-        const x = (xs[point] >> shift) - (column << depth);
-        const y = (ys[point] >> shift) - (row << depth);
+      const firstBucket = (bucketRow << BUCKET_LEVEL) + left;
+      const endOffset = bucketOffsets[firstBucket + width];
+      for (let offset = bucketOffsets[firstBucket]; offset < endOffset; offset++) {
+        const x = (xs[offset] >> shift) - (column << depth);
+        const y = (ys[offset] >> shift) - (row << depth);
         if ((x | y) >> depth !== 0) continue;
         const cell = (y << depth) | x;
-        if (best[cell] < 0) taken.push(cell);
-        if (best[cell] < 0 || ranks[point] < ranks[best[cell]]) best[cell] = point;
+        if (best[cell] < 0) occupiedCells.push(cell);
+        if (best[cell] < 0 || ranks[offset] < ranks[best[cell]]) best[cell] = offset;
       }
     }
-    const kept = taken.map(cell => best[cell]);
-    for (const cell of taken) best[cell] = -1;
-    return kept.sort((a, b) => ranks[a] - ranks[b]);
+    const offsets = occupiedCells.map(cell => best[cell]);
+    for (const cell of occupiedCells) best[cell] = -1;
+    return offsets.sort((a, b) => ranks[a] - ranks[b]).map(offset => pointIndexes[offset]);
   }
 }

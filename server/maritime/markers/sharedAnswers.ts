@@ -15,7 +15,7 @@ export function shareAnswers() {
     ttl: SHARED_FOR_MS,
     // One chunk, because each further one waits for a turn of a busy event loop.
     memoMethod: (_key, _old, { context: write }) =>
-      compress(write(), { level: 2, chunkSize: 128 * 1024 }),
+      compress(write(), { level: 1, chunkSize: 128 * 1024 }),
   });
   return (question: unknown, write: () => string) =>
     answers.memo(JSON.stringify(question), { context: write });

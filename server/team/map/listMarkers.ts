@@ -2,7 +2,7 @@ import { LRUCache } from 'lru-cache';
 import type { List } from '../../../domain/lists';
 import type { ListLayer, VesselMarker } from '../../../domain/map/vesselMarkers';
 import type { Cover } from '../../../domain/map/viewport';
-import { markerOf } from '../../maritime/markers/fleetPicture';
+import { markerOf } from '../../maritime/markers/fleetSnapshot';
 import { covers } from '../../maritime/markers/pointGrid';
 import { portMarker } from '../../maritime/markers/portMarkers';
 import { shareAnswers } from '../../maritime/markers/sharedAnswers';

@@ -4,7 +4,7 @@ import { fleetMarkersSchema, MARKER_SHAPES } from '../../../domain/map/vesselMar
 import { coverOf } from '../../../domain/map/viewport';
 import { DAY, MINUTE } from '../../../domain/time';
 import { SEGMENT_LEGEND } from '../../../domain/vessels/segments';
-import { FleetPicture, MAX_MARKERS } from '../../../server/maritime/markers/fleetPicture';
+import { FleetSnapshot, MAX_MARKERS } from '../../../server/maritime/markers/fleetSnapshot';
 import { expect, test } from '../../support/server';
 
 const ship = (number, name, shipType, lat, lon, more = {}) => {
@@ -134,11 +134,15 @@ test('a great fleet is capped, spares lone ships, and gives the same choice in a
   );
   fleet.push(vessel(40_000, 78, 10));
   const world = coverOf({ bbox: [-180, -85, 180, 85], zoom: 2 });
-  const ids = ships => JSON.parse(new FleetPicture(ships, 0).markersJson(world)).map(([id]) => id);
+  const snapshot = new FleetSnapshot();
+  function getMarkerIds(vessels) {
+    snapshot.update(vessels, 0);
+    return JSON.parse(snapshot.serializeMarkers(world)).map(([id]) => id);
+  }
 
-  const chosen = ids(fleet);
+  const chosen = getMarkerIds(fleet);
   expect(chosen.length).toBeLessThanOrEqual(MAX_MARKERS);
   expect(chosen.length).toBeGreaterThan(0.99 * MAX_MARKERS);
   expect(chosen).toContain('v40000');
-  expect(ids(fleet.toReversed())).toEqual(chosen);
+  expect(getMarkerIds(fleet.toReversed())).toEqual(chosen);
 });

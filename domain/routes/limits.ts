@@ -41,14 +41,27 @@ const LIMITS: Partial<Record<PassageId, (ship: ShipSize) => Limits>> = {
   'volga-don': () => ({ loaM: 141, beamM: 17, draughtM: 3.6 }),
 };
 
+export const SIZE_LIMITED_PASSAGES = Object.keys(LIMITS) as PassageId[];
+
+const exceedsLimit = (size: number | null | undefined, limit = Infinity) => (size ?? 0) > limit;
+
+export function fitsPassage(passage: PassageId, ship: ShipSize): boolean {
+  const limits = LIMITS[passage]?.(ship);
+  if (!limits) return true;
+  return (
+    !exceedsLimit(ship.loaM, limits.loaM) &&
+    !exceedsLimit(ship.beamM, limits.beamM) &&
+    !exceedsLimit(ship.draughtM, limits.draughtM)
+  );
+}
+
 /** Why the ship does not fit a passage, or null if she does. */
 export function misfitOf(passage: PassageId, ship: ShipSize): string | null {
-  const limits = LIMITS[passage]?.(ship);
-  if (!limits) return null;
+  const limits = LIMITS[passage]?.(ship) ?? {};
   for (const measure of ['loaM', 'beamM', 'draughtM'] as const) {
-    const size = ship[measure] ?? 0;
-    const limit = limits[measure] ?? Infinity;
-    if (size > limit) return `Her ${MEASURES[measure]} of ${size} m is over the ${limit} m limit`;
+    if (exceedsLimit(ship[measure], limits[measure])) {
+      return `Her ${MEASURES[measure]} of ${ship[measure]} m is over the ${limits[measure]} m limit`;
+    }
   }
   return null;
 }

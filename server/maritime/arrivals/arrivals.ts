@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { distanceNm } from '../../../domain/geo';
 import {
   type Arrival,
@@ -10,14 +11,16 @@ import {
 import { type Port, trafficLocode } from '../../../domain/ports/port';
 import { HOUR, isoTime, isoTimeOrNull } from '../../../domain/time';
 import { invalid } from '../../core/errors';
-import { sortShips } from '../calls/sorting';
-import { slicePage } from '../ports/paging';
+import { isShipSort, sortShips, sortVesselIndexes } from '../calls/sorting';
+import { getPageEnd, slicePage } from '../ports/paging';
 import type { Services } from '../services';
 import type { LiveVessel } from '../tracking/liveVessel';
 import { describeVessel, isStale } from '../vessels/describe';
 import { selectVessels } from '../vessels/select';
 import { loadConditionOf } from '../voyage/load';
-import { voyagesOf } from '../voyage/voyages';
+import { type Arrival as VoyageArrival, voyagesOf } from '../voyage/voyages';
+
+const VESSELS_PER_YIELD = 10_000;
 
 interface Approach {
   vessel: LiveVessel;
@@ -30,9 +33,6 @@ const SORT_VALUES = {
   etaUtc: (approach: Approach) => approach.etaAt,
 };
 
-const inOrder = <Found extends Approach>(found: Found[], { sort, order }: ExpectedQuery) =>
-  sortShips<Found, keyof typeof SORT_VALUES>(found, SORT_VALUES, sort ?? 'etaUtc', order);
-
 const describeArrival = (approach: Approach, now: number): Arrival => ({
   vessel: describeVessel(approach.vessel, now),
   distanceNm: Math.round(10 * approach.distanceNm) / 10,
@@ -42,7 +42,13 @@ const describeArrival = (approach: Approach, now: number): Arrival => ({
 
 /** The ships bound for a port. */
 export function findExpected(services: Services, port: Port, query: ExpectedQuery): Expected {
-  const bound = inOrder(voyagesOf(services).boundFor(trafficLocode(port)), query);
+  const arrivals = voyagesOf(services).boundFor(trafficLocode(port));
+  const bound = sortShips<VoyageArrival, keyof typeof SORT_VALUES>(
+    arrivals,
+    SORT_VALUES,
+    query.sort ?? 'etaUtc',
+    query.order,
+  );
   const page = slicePage(bound, query.cursor, approach => ({
     ...describeArrival(approach, services.now()),
     predicted: approach.predicted,
@@ -74,22 +80,39 @@ export async function findReach(
     return field.distanceFrom(fix, { loaM, beamM, draughtM });
   }
 
-  const found: Approach[] = [];
-  for (const vessel of vessels) {
+  // Parallel arrays, because an object for each of 100,000 vessels dominates garbage collection.
+  const reachable: LiveVessel[] = [];
+  const distancesNm: number[] = [];
+  for (const [index, vessel] of vessels.entries()) {
+    if (index % VESSELS_PER_YIELD === 0) await yieldToEventLoop();
     const seaDistanceNm = getSeaDistanceNm(vessel);
     if (seaDistanceNm === null || seaDistanceNm > rangeNm) continue;
-    found.push({
-      vessel,
-      distanceNm: seaDistanceNm,
-      etaAt: now + (seaDistanceNm / speedKn) * HOUR,
-    });
+    reachable.push(vessel);
+    distancesNm.push(seaDistanceNm);
   }
 
-  const sorted = inOrder(found, query);
+  const { sort, order, cursor, ids } = query;
+  const sortValues = isShipSort(sort)
+    ? reachable.map(vessel => vessel.particulars[sort])
+    : distancesNm;
+  // One more than the page, so that `slicePage` can tell whether another page follows.
+  const indexes = sortVesselIndexes(
+    reachable,
+    sortValues,
+    order,
+    ids ? Infinity : getPageEnd(cursor) + 1,
+  );
+  const page = slicePage(indexes, cursor, index => {
+    const etaAt = now + (distancesNm[index] / speedKn) * HOUR;
+    return describeArrival(
+      { vessel: reachable[index], distanceNm: distancesNm[index], etaAt },
+      now,
+    );
+  });
   return {
-    ...slicePage(sorted, query.cursor, approach => describeArrival(approach, now)),
-    total: sorted.length,
+    ...page,
+    total: reachable.length,
     hidden,
-    vesselIds: query.ids ? sorted.map(({ vessel }) => vessel.id) : undefined,
+    vesselIds: ids ? indexes.map(index => reachable[index].id) : undefined,
   };
 }

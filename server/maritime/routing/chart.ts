@@ -81,10 +81,15 @@ export function meanPrice(chart: Chart, prices: Float64Array, a: LatLon, b: LatL
   const east = across - WIDTH * Math.round(across / WIDTH);
   const north = yOf(b.lat) - y;
   const steps = Math.ceil(Math.max(Math.abs(east), Math.abs(north), 1));
+  const stepX = east / steps;
+  const stepY = north / steps;
   let sum = 0;
   for (let step = 0; step <= steps && sum < Infinity; step++) {
-    const share = step / steps;
-    const value = readPixel(chart, Math.floor(x + east * share), Math.floor(y + north * share));
+    const value = readPixel(
+      chart,
+      Math.floor(x + stepX * step) | 0,
+      Math.floor(y + stepY * step) | 0,
+    );
     sum += prices[Math.min(value, OFFING)];
   }
   return sum / (steps + 1);

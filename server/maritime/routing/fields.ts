@@ -1,9 +1,9 @@
 import { LRUCache } from 'lru-cache';
 import { bearingDeg, type LatLon } from '../../../domain/geo';
-import { misfitOf, type ShipSize } from '../../../domain/routes/limits';
-import { PASSAGE_IDS, type PassageId } from '../../../domain/routes/passages';
+import { fitsPassage, type ShipSize, SIZE_LIMITED_PASSAGES } from '../../../domain/routes/limits';
+import { CLOSED_BY_DEFAULT, type PassageId } from '../../../domain/routes/passages';
 import type { Approach } from './approaches';
-import { type PassageSet, passagesIn } from './gates';
+import { milesToGates, type PassageSet, passageSetOf, passagesIn } from './gates';
 import { placeOf, type SeaGraph } from './graph';
 import { NO_NODE } from './nearestNode';
 import { arcNm, type Point, pointAt } from './sphere';
@@ -21,14 +21,17 @@ export interface DistanceField {
 
 const TREES_KEPT = 24;
 const FIRST_HOURS_NM = 100;
+const ALWAYS_CLOSED = passageSetOf(CLOSED_BY_DEFAULT);
+const SIZE_LIMITED = passageSetOf(SIZE_LIMITED_PASSAGES);
 
-function tooSmallFor(ship: ShipSize, passages: PassageSet): PassageSet {
-  let tooSmall = 0;
-  for (let rest = passages; rest !== 0; rest &= rest - 1) {
-    const lowest = rest & -rest;
-    if (misfitOf(PASSAGE_IDS[31 - Math.clz32(lowest)], ship)) tooSmall |= lowest;
-  }
-  return tooSmall;
+/** Closing the passage nearest to the root first leaves only small branches for later closures to regrow. */
+function sortPassagesByDistance(passages: PassageSet, root: Point) {
+  return passagesIn(passages)
+    .map(id => {
+      const bit = passageSetOf([id]);
+      return { id, bit, distance: milesToGates(root, bit) };
+    })
+    .sort((a, b) => a.distance - b.distance);
 }
 
 export function createFields(graph: SeaGraph, nearestNode: (point: Point) => number) {
@@ -36,6 +39,7 @@ export function createFields(graph: SeaGraph, nearestNode: (point: Point) => num
 
   return (goal: Approach, avoided: PassageSet): DistanceField => {
     const trees = new Map<PassageSet, Tree>();
+    const closablePassages = sortPassagesByDistance(SIZE_LIMITED | avoided, goal.point);
 
     function treeWith(closed: PassageSet, from?: Tree): Tree {
       let tree = trees.get(closed);
@@ -48,11 +52,21 @@ export function createFields(graph: SeaGraph, nearestNode: (point: Point) => num
     }
 
     /** Closes only the passages that stand in this ship's way, so that most ships share a tree. */
-    function treeThatFits(node: number, ship: ShipSize, closed: number, from?: Tree): Tree | null {
+    function findTreeForShip(
+      node: number,
+      ship: ShipSize,
+      closed: number,
+      from?: Tree,
+    ): Tree | null {
       const tree = treeWith(closed, from);
       if (tree.costs[node] === Infinity) return null;
-      const tooSmall = tooSmallFor(ship, tree.passages[node]);
-      return tooSmall ? treeThatFits(node, ship, closed | (tooSmall & -tooSmall), tree) : tree;
+      const usedPassages = tree.passages[node];
+      for (const { id, bit } of closablePassages) {
+        if (!(usedPassages & bit)) continue;
+        if (avoided & bit || !fitsPassage(id, ship))
+          return findTreeForShip(node, ship, closed | bit, tree);
+      }
+      return tree;
     }
 
     const placeOrGoal = (node: number) => (node === ROOT ? goal.point : placeOf(graph, node));
@@ -60,7 +74,7 @@ export function createFields(graph: SeaGraph, nearestNode: (point: Point) => num
     function join(position: LatLon, ship: ShipSize = {}) {
       const point = pointAt(position);
       const node = nearestNode(point);
-      const tree = node === NO_NODE ? null : treeThatFits(node, ship, avoided);
+      const tree = node === NO_NODE ? null : findTreeForShip(node, ship, ALWAYS_CLOSED);
       if (!tree) return null;
       // She need not touch her nearest node: she steers for the one after it.
       const aim = placeOrGoal(tree.next[node]);

@@ -1,4 +1,3 @@
-import { LRUCache } from 'lru-cache';
 import { type Approaches, MOST_INLAND_NM } from './approaches';
 import { cellOf, LAND, OPEN, pixelOf, readChart } from './chart';
 import { SCALES, type SeaGraph } from './graph';
@@ -7,13 +6,14 @@ import type { Lookout } from './lookout';
 import type { Point } from './sphere';
 
 export const NO_NODE = -1;
+const MAX_CACHED_NODES = 500_000;
 
 /**
  * Finds the node that a position would sail to first, fast enough to ask for a whole fleet. The
  * answer is kept for the pixel along a coast, and for the whole cell elsewhere.
  */
 export function createNearestNode(graph: SeaGraph, lookout: Lookout, approaches: Approaches) {
-  const known = new LRUCache<number, number>({ max: 200_000 });
+  const nodeCache = new Map<number, number>();
 
   function nearestInSight(point: Point): number | undefined {
     for (const [scale, { spacingNm }] of SCALES.entries()) {
@@ -36,8 +36,12 @@ export function createNearestNode(graph: SeaGraph, lookout: Lookout, approaches:
     const cell = cellOf(point);
     const onCoast = graph.cells[cell] >= 0;
     const key = onCoast ? pixelOf(point) : ~Math.max(0, cell);
-    let node = known.peek(key);
-    if (node === undefined) known.set(key, (node = find(point, onCoast) ?? NO_NODE));
+    const cachedNode = nodeCache.get(key);
+    if (cachedNode !== undefined) return cachedNode;
+
+    if (nodeCache.size >= MAX_CACHED_NODES) nodeCache.clear();
+    const node = find(point, onCoast) ?? NO_NODE;
+    nodeCache.set(key, node);
     return node;
   };
 }

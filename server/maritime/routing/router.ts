@@ -53,7 +53,7 @@ function createRouter(graph: SeaGraph): SeaRouter {
         closed: closedBy(choices),
         ship,
       }),
-    fieldTo: (to, avoid) => fields(approaches.to(to), closedBy({ avoid })),
+    fieldTo: (to, avoid = []) => fields(approaches.to(to), passageSetOf(avoid)),
   };
 }
 

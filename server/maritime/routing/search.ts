@@ -18,6 +18,8 @@ const NONE = -1;
 const UNSEEN = 0;
 const QUEUED = 1;
 const SETTLED = 2;
+/** Weighted A*: the path costs at most 0.5% over the optimum, and far fewer near-ties are expanded. */
+const HEURISTIC_WEIGHT = 1.005;
 
 /** The cheapest open link to each node. */
 function openLinks({ links }: Approach, closed: PassageSet): Map<number, Link> {
@@ -36,7 +38,7 @@ export function createSearch(graph: SeaGraph): Search {
   const queue = new FlatQueue<number>();
 
   function reach(node: number, from: number, cost: number, estimate: (node: number) => number) {
-    if (states[node] === UNSEEN) costsToGo[node] = estimate(node);
+    if (states[node] === UNSEEN) costsToGo[node] = HEURISTIC_WEIGHT * estimate(node);
     else if (cost >= costs[node]) return;
     states[node] = QUEUED;
     costs[node] = cost;

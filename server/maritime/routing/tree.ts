@@ -1,4 +1,4 @@
-import FlatQueue from 'flatqueue';
+import { BucketQueue, EMPTY_QUEUE } from './bucketQueue';
 import type { PassageSet } from './gates';
 import { type Link, type Network, placeOf } from './graph';
 import { arcNm, lengthNm } from './sphere';
@@ -15,7 +15,7 @@ export interface Tree {
 
 export const ROOT = -1;
 
-const queue = new FlatQueue<number>();
+const queue = new BucketQueue();
 
 const emptyTree = (size: number): Tree => ({
   costs: new Float32Array(size).fill(Infinity),
@@ -24,10 +24,16 @@ const emptyTree = (size: number): Tree => ({
   passages: new Int32Array(size),
 });
 
+function isMostlyClosed({ passages }: Tree, closed: PassageSet): boolean {
+  let closedCount = 0;
+  for (let node = 0; node < passages.length; node++) if (passages[node] & closed) closedCount++;
+  return closedCount > passages.length / 2;
+}
+
 /** A copy without the branches that use closed passages, with the nodes beside them queued. */
 function prune({ firstEdge, edgeEnds }: Network, whole: Tree, closed: PassageSet): Tree {
-  const tree = structuredClone(whole);
-  const { costs, passages } = tree;
+  const costs = whole.costs.slice();
+  const passages = whole.passages.slice();
   for (let node = 0; node < costs.length; node++) {
     if (!(passages[node] & closed)) continue;
     costs[node] = Infinity;
@@ -36,24 +42,27 @@ function prune({ firstEdge, edgeEnds }: Network, whole: Tree, closed: PassageSet
       if (!(passages[end] & closed)) queue.push(end, costs[end]);
     }
   }
-  return tree;
+  return { costs, passages, miles: whole.miles.slice(), next: whole.next.slice() };
 }
 
-function spread(network: Network, { costs, miles, next, passages }: Tree, closed: PassageSet) {
+function relaxEdges(network: Network, { costs, miles, next, passages }: Tree, closed: PassageSet) {
   const { firstEdge, edgeEnds, edgeCosts, edgePassages } = network;
-  for (let reached = queue.peekValue(); reached !== undefined; reached = queue.peekValue()) {
-    const node = queue.pop() ?? ROOT;
-    if (reached > costs[node]) continue;
+  const isRelaxed = new Uint8Array(costs.length);
+  for (let node = queue.pop(); node !== EMPTY_QUEUE; node = queue.pop()) {
+    if (isRelaxed[node]) continue;
+    isRelaxed[node] = 1;
+    const nodeCost = costs[node];
     if (next[node] !== ROOT) {
       miles[node] = miles[next[node]] + arcNm(placeOf(network, node), placeOf(network, next[node]));
     }
     for (let edge = firstEdge[node], last = firstEdge[node + 1]; edge < last; edge++) {
       const end = edgeEnds[edge];
-      const cost = Math.fround(reached + edgeCosts[edge]);
+      const cost = Math.fround(nodeCost + edgeCosts[edge]);
       if (cost >= costs[end] || edgePassages[edge] & closed) continue;
       costs[end] = cost;
       next[end] = node;
       passages[end] = passages[node] | edgePassages[edge];
+      isRelaxed[end] = 0;
       queue.push(end, cost);
     }
   }
@@ -61,7 +70,8 @@ function spread(network: Network, { costs, miles, next, passages }: Tree, closed
 
 /** Dijkstra's search. Given a tree grown with fewer passages closed, it regrows only what differs. */
 export function growTree(network: Network, roots: Link[], closed: PassageSet, from?: Tree): Tree {
-  const tree = from ? prune(network, from, closed) : emptyTree(network.scales.length);
+  const isReusable = from !== undefined && !isMostlyClosed(from, closed);
+  const tree = isReusable ? prune(network, from, closed) : emptyTree(network.scales.length);
   for (const { node, line, cost, passages } of roots) {
     if (passages & closed || Math.fround(cost) >= tree.costs[node]) continue;
     tree.costs[node] = cost;
@@ -70,6 +80,6 @@ export function growTree(network: Network, roots: Link[], closed: PassageSet, fr
     tree.passages[node] = passages;
     queue.push(node, tree.costs[node]);
   }
-  spread(network, tree, closed);
+  relaxEdges(network, tree, closed);
   return tree;
 }

@@ -5,6 +5,8 @@ import { resetFix, type TrackedVessel } from './trackedVessel';
 /** What has been done to the fleet in memory and is yet to be stored. */
 export class FleetChanges {
   readonly saved = new Set<TrackedVessel>();
+  /** The members of `saved` whose latest state has not been sent to the database. */
+  readonly unflushed = new Set<TrackedVessel>();
   /** Lists, since a map is too slow for every report. */
   readonly moved: TrackedVessel[] = [];
   private readonly before: Pick<TrackedVessel, 'fix' | 'kept'>[] = [];
@@ -32,7 +34,12 @@ export class FleetChanges {
   /** After a change to what she broadcasts. */
   describe(vessel: TrackedVessel, identityChanged: boolean): void {
     this.roster.refresh(vessel, identityChanged);
+    this.markChanged(vessel);
+  }
+
+  markChanged(vessel: TrackedVessel): void {
     this.saved.add(vessel);
+    this.unflushed.add(vessel);
   }
 
   place(vessel: TrackedVessel, fix: Fix): void {
@@ -50,6 +57,7 @@ export class FleetChanges {
   merge(vessel: TrackedVessel, hull: TrackedVessel): void {
     vessel.mergedInto = hull.key;
     this.roster.merge(vessel.key, hull.key);
-    this.saved.add(vessel).add(hull);
+    this.markChanged(vessel);
+    this.markChanged(hull);
   }
 }

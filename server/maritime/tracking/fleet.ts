@@ -16,6 +16,8 @@ export interface Fleet {
   find(reference: string | number): LiveVessel | undefined;
   /** Called when a vessel is added or her `particulars` are made anew. */
   onParticulars(listener: (vessel: LiveVessel) => void): void;
+  /** Called when any stored field of a vessel other than `fix` has changed. */
+  onSaved(listener: (vessel: LiveVessel) => void): void;
   /** Called when a record leaves the fleet, having turned out to be a known hull. */
   onRemoved(listener: (vessel: LiveVessel) => void): void;
   /** Since when no feed has delivered anything; null while reports arrive or none is expected. */
@@ -35,7 +37,7 @@ export async function openFleet({ db, settings, now }: Core): Promise<Fleet> {
     const silence = store.heardAt === null ? 0 : now() - store.heardAt;
     return silence > settings.FEED_SILENCE_SECONDS * SECOND ? store.heardAt : null;
   }
-  const { all, byKey, byImo, byMmsi, find, onParticulars, onRemoved } = store.roster;
-  const lookups = { all, byKey, byImo, byMmsi, find, onParticulars, onRemoved };
+  const { all, byKey, byImo, byMmsi, find, onParticulars, onSaved, onRemoved } = store.roster;
+  const lookups = { all, byKey, byImo, byMmsi, find, onParticulars, onSaved, onRemoved };
   return { ...lookups, silentSince, isTracking: () => store.isTracking, store };
 }

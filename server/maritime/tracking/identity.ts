@@ -86,7 +86,7 @@ export class Identities {
     }
     if (sender && isApart) {
       sender.borrowedImo = hull.imo;
-      changes.saved.add(sender);
+      changes.markChanged(sender);
       return sender;
     }
     if (hull.mmsi !== null && hull.proposedMmsi !== report.mmsi) return propose(hull, report);

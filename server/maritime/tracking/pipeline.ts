@@ -44,7 +44,7 @@ export class Pipeline implements Batch, Corrections {
 
   save({ key }: LiveVessel): void {
     const vessel = this.changes.roster.byOwnKey(key);
-    if (vessel) this.changes.saved.add(vessel);
+    if (vessel) this.changes.markChanged(vessel);
   }
 
   announce(vessel: LiveVessel, fact: Fact): void {

@@ -20,6 +20,7 @@ export class Roster {
   private readonly mmsis = new Map<number, TrackedVessel>();
   private readonly mergedKeys = new Map<number, number>();
   private readonly changeListeners: Listener[] = [];
+  private readonly saveListeners: Listener[] = [];
   private readonly removalListeners: Listener[] = [];
 
   all = (): readonly TrackedVessel[] => this.vessels;
@@ -28,6 +29,7 @@ export class Roster {
   byOwnKey = (key: number) => this.keys.get(key);
   byKey = (key: number) => this.keys.get(key) ?? this.keys.get(this.mergedKeys.get(key) ?? 0);
   onParticulars = (listener: Listener) => void this.changeListeners.push(listener);
+  onSaved = (listener: Listener) => void this.saveListeners.push(listener);
   onRemoved = (listener: Listener) => void this.removalListeners.push(listener);
 
   find = (reference: string | number): TrackedVessel | undefined => {
@@ -74,6 +76,10 @@ export class Roster {
     if (!identityChanged && areAlike(particulars, vessel.particulars)) return;
     vessel.particulars = particulars;
     this.changeListeners.forEach(listener => listener(vessel));
+  }
+
+  emitSaved(vessel: TrackedVessel): void {
+    if (vessel.mergedInto === null) this.saveListeners.forEach(listener => listener(vessel));
   }
 
   private unlist(vessel: TrackedVessel): void {

@@ -70,9 +70,17 @@ export class FleetStore {
     });
   }
 
+  /** Upserts the vessels changed since the last flush. `write` must follow in the same transaction. */
+  async flushVessels(tx: Transaction, changes: FleetChanges): Promise<void> {
+    const vessels = [...changes.unflushed];
+    changes.unflushed.clear();
+    for (const vessel of vessels) this.roster.emitSaved(vessel);
+    if (vessels.length > 0) await upsertVessels(tx, this.revision + 1, vessels);
+  }
+
   async write(tx: Transaction, changes: FleetChanges): Promise<void> {
     const revision = this.revision + 1;
-    if (changes.saved.size > 0) await upsertVessels(tx, revision, [...changes.saved]);
+    await this.flushVessels(tx, changes);
     if (changes.moved.length > 0) await this.writeMoves(tx, revision, changes);
     this.revision = await nextRevision(tx);
   }
@@ -148,6 +156,7 @@ export class FleetStore {
     vessel.call = stored.call;
     vessel.voyage = stored.voyage;
     roster.refresh(vessel, identityChanged);
+    roster.emitSaved(vessel);
   }
 }
 

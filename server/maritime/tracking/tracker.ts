@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { SECOND } from '../../../domain/time';
 import { inTransaction, type Transaction } from '../../core/database';
 import type { Core } from '../../core/services';
@@ -15,6 +15,7 @@ import type { PendingWrite } from './watcher';
 import type { Watchers } from './watchers';
 
 const REPORTS_PER_SLICE = 1000;
+const REPORTS_PER_FLUSH = 4000;
 const FAILURES_BEFORE_SKIPPING_WRITES = 2;
 
 interface Attempt {
@@ -34,6 +35,18 @@ export interface TrackerParts extends Pick<Core, 'db' | 'now'> {
   onCommit(reports: Report[], positionsStored: number): void;
 }
 
+const splitIntoChunks = (reports: Report[], size: number): Report[][] =>
+  Array.from({ length: Math.ceil(reports.length / size) }, (_, index) =>
+    reports.slice(index * size, (index + 1) * size),
+  );
+
+async function runPipeline(pipeline: Pipeline, reports: Report[]): Promise<void> {
+  for (const slice of splitIntoChunks(reports, REPORTS_PER_SLICE)) {
+    for (const report of slice) pipeline.take(report);
+    await yieldToEventLoop();
+  }
+}
+
 /** Runs batches of reports through the pipeline, each in one transaction under the fleet's lock. */
 export class Tracker {
   /** The revision that the watchers' memory matches. */
@@ -50,7 +63,7 @@ export class Tracker {
     try {
       const attempt = await inTransaction(db, async tx => {
         const begun = (this.unanswered = await this.begin(tx, reports));
-        await this.process(begun);
+        await this.processReports(tx, begun);
         await this.write(tx, begun);
         return begun;
       });
@@ -83,13 +96,16 @@ export class Tracker {
     return { id: randomUUID(), baseRevision: revision, reports, changes, history, writes: [] };
   }
 
-  private async process(attempt: Attempt): Promise<void> {
-    const { watchers, refuse, now } = this.parts;
+  private async processReports(tx: Transaction, attempt: Attempt): Promise<void> {
+    const { store, watchers, refuse, now } = this.parts;
     const { reports, changes, history } = attempt;
     const pipeline = new Pipeline(changes, history, watchers, refuse);
-    for (let from = 0; from < reports.length; from += REPORTS_PER_SLICE) {
-      reports.slice(from, from + REPORTS_PER_SLICE).forEach(report => pipeline.take(report));
-      await letOthersRun();
+    for (const chunk of splitIntoChunks(reports, REPORTS_PER_FLUSH)) {
+      // PostgreSQL upserts the previous chunk's vessels while this chunk is processed.
+      const tasks = [store.flushVessels(tx, changes), runPipeline(pipeline, chunk)];
+      // Both must have settled before a failure rolls the in-memory changes back.
+      await Promise.allSettled(tasks);
+      await Promise.all(tasks);
     }
     if (performance.now() - this.tickedAt >= SECOND) {
       this.tickedAt = performance.now();

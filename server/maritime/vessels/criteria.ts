@@ -1,6 +1,5 @@
 import { RANGES, type VesselFilter } from '../../../domain/vessels/filters';
 import { type Segment, SEGMENTS } from '../../../domain/vessels/segments';
-import { loadConditionOf } from '../voyage/load';
 import { parseFlag } from './flags';
 import { sameName } from './names';
 import { kindOfTypeWords, subSegmentsNamed } from './shipTypes';
@@ -40,13 +39,14 @@ function inSegments({ columns, typeIsRegistered }: VesselIndex, segments: Segmen
   };
 }
 
-function loaded({ vessels }: VesselIndex, conditions: string[]): Criterion {
-  const wanted = conditions.map(condition => condition.toLowerCase());
-  function test(slot: number) {
-    const condition = loadConditionOf(vessels[slot]);
-    return wanted.includes(condition) || (condition === 'unknown' ? null : false);
-  }
-  return { label: 'load', test };
+function createLoadCriterion({ loadConditions }: VesselIndex, conditions: string[]): Criterion {
+  const requested = conditions.map(condition => condition.toLowerCase());
+  const results = new Map([
+    ['ballast', requested.includes('ballast')],
+    ['laden', requested.includes('laden')],
+    ['unknown', requested.includes('unknown') || null],
+  ]);
+  return { label: 'load', test: slot => results.get(loadConditions[slot]) ?? null };
 }
 
 /** The filter's criteria, cheapest first. */
@@ -67,6 +67,6 @@ export function criteriaOf(index: VesselIndex, filter: VesselFilter): Criterion[
     segments && inSegments(index, segments),
     subSegments && oneOf('sub-segment', columns.subSegment, subSegments),
     flags && oneOf('flag', columns.flag, flags),
-    filter.load && loaded(index, filter.load),
+    filter.load && createLoadCriterion(index, filter.load),
   ].filter(criterion => criterion !== undefined);
 }

@@ -1,7 +1,9 @@
 import { foldName } from '../../../domain/text';
 import { RANGES } from '../../../domain/vessels/filters';
+import type { LoadCondition } from '../../../domain/voyage/state';
 import type { Fleet } from '../tracking/fleet';
 import type { LiveVessel } from '../tracking/liveVessel';
+import { loadConditionOf } from '../voyage/load';
 import { SIGNATURE_LENGTH, signatureOfNames } from './signatures';
 
 const ALPHABET = ' 0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZ';
@@ -19,8 +21,21 @@ export function textKey(text: string | null): number {
   return key;
 }
 
-const TEXT_COLUMNS = ['name', 'flag', 'segment', 'subSegment'] as const;
-type Column = (typeof TEXT_COLUMNS)[number] | (typeof RANGES)[number]['property'] | 'imo';
+const categoryKeys = new Map<string | null, number>();
+
+/** Memoized `textKey`, for columns with few distinct values. */
+function getCategoryKey(text: string | null): number {
+  let key = categoryKeys.get(text);
+  if (key === undefined) {
+    key = textKey(text);
+    categoryKeys.set(text, key);
+  }
+  return key;
+}
+
+const CATEGORY_COLUMNS = ['flag', 'segment', 'subSegment'] as const;
+type Column =
+  (typeof CATEGORY_COLUMNS)[number] | (typeof RANGES)[number]['property'] | 'imo' | 'name';
 
 /**
  * The fleet's particulars in columns, in which each vessel has one slot. Reading a column of
@@ -45,15 +60,17 @@ export class VesselIndex {
   };
   /** Whether a register names her type more closely than AIS can. */
   readonly typeIsRegistered: boolean[] = [];
+  readonly loadConditions: LoadCondition[] = [];
   /** Folded: the name that is shown, and then any others that she has or had. */
   readonly names: string[][] = [];
   /** The signature of each slot's names, one after another. */
   readonly signatures: number[] = [];
   private readonly slots = new Map<string, number>();
 
-  constructor(fleet: Pick<Fleet, 'all' | 'onParticulars' | 'onRemoved'>) {
+  constructor(fleet: Pick<Fleet, 'all' | 'onParticulars' | 'onSaved' | 'onRemoved'>) {
     for (const vessel of fleet.all()) this.enter(vessel);
     fleet.onParticulars(vessel => this.enter(vessel));
+    fleet.onSaved(vessel => this.updateLoadCondition(vessel));
     fleet.onRemoved(vessel => this.remove(vessel));
   }
 
@@ -70,11 +87,20 @@ export class VesselIndex {
 
     this.columns.imo[slot] = vessel.imo ?? NaN;
     for (const { property } of RANGES) this.columns[property][slot] = particulars[property] ?? NaN;
-    for (const column of TEXT_COLUMNS) this.columns[column][slot] = textKey(particulars[column]);
+    this.columns.name[slot] = textKey(particulars.name);
+    for (const column of CATEGORY_COLUMNS) {
+      this.columns[column][slot] = getCategoryKey(particulars[column]);
+    }
+    this.loadConditions[slot] = loadConditionOf(vessel);
     this.typeIsRegistered[slot] = vessel.register?.subSegment !== undefined;
 
     const known = new Set([particulars.name, vessel.name, ...vessel.formerNames]);
     this.enterNames(slot, [...known].filter(name => name !== null).map(foldName));
+  }
+
+  private updateLoadCondition(vessel: LiveVessel) {
+    const slot = this.slots.get(vessel.id);
+    if (slot !== undefined) this.loadConditions[slot] = loadConditionOf(vessel);
   }
 
   private remove({ id }: LiveVessel) {

@@ -49,10 +49,10 @@ export class Habits {
     return { own, similar: this.ofClass(vessel, origin) ?? new Tally() };
   }
 
-  /** A quick test that is true wherever habit alone could make a dependable prediction. */
-  mayLeadTo(vessel: LiveVessel, origin: string, locode: string): boolean {
-    if (this.ships.get(vessel.key)?.visits.includes(locode)) return true;
-    return this.ofClass(vessel, origin)?.leaders[0] === locode;
+  /** Returns every port that call history alone could predict with medium or high confidence. */
+  getPredictableLocodes(vessel: LiveVessel, origin: string): string[] {
+    const { own, similar } = this.nextPorts(vessel, origin);
+    return [...own.counts.keys(), ...similar.leaders.slice(0, 1)];
   }
 
   private ofClass(vessel: LiveVessel, origin: string): Tally | undefined {

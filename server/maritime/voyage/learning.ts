@@ -2,30 +2,35 @@ import { SECOND } from '../../../domain/time';
 import { HISTORY_IMPORTED } from '../history/signals';
 import type { Services } from '../services';
 import type { LiveVessel } from '../tracking/liveVessel';
+import type { DestinationIndex } from './destinationIndex';
 import type { Habits } from './habits';
 import { recentPorts } from './queries';
 
-const LOOK_EVERY_MS = SECOND / 2;
-const VESSELS_A_LOOK = 2000;
+const TICK_INTERVAL_MS = SECOND / 2;
+const BATCH_SIZE = 2000;
 
 /** Changes whenever she arrives or leaves. */
 const stampOf = ({ call }: LiveVessel) => call?.visitAt ?? call?.lastDepartedAt ?? undefined;
 
-/** Keeps the habits in step with the stored port calls, a part of the fleet at a time. */
-export function learnHabits({ db, fleet, log, signals }: Services, habits: Habits) {
+/** Updates `habits` from stored port calls and refreshes `destinationIndex`, one batch of vessels a tick. */
+export function learnHabits(
+  { db, fleet, log, signals }: Services,
+  habits: Habits,
+  destinationIndex: DestinationIndex,
+) {
   const learnedAt = new Map<number, number | undefined>();
-  let next = 0;
-  let looking: Promise<void> | undefined;
+  let nextIndex = 0;
+  let runningBatch: Promise<void> | undefined;
   let timer: NodeJS.Timeout | undefined;
 
   signals.on(HISTORY_IMPORTED, () => learnedAt.clear());
 
-  async function look() {
-    if (next >= fleet.all().length) next = 0;
-    const changed = fleet
-      .all()
-      .slice(next, (next += VESSELS_A_LOOK))
-      .filter(vessel => stampOf(vessel) !== learnedAt.get(vessel.key));
+  async function processBatch() {
+    if (nextIndex >= fleet.all().length) nextIndex = 0;
+    const batch = fleet.all().slice(nextIndex, nextIndex + BATCH_SIZE);
+    nextIndex += BATCH_SIZE;
+    for (const vessel of batch) destinationIndex.indexVessel(vessel);
+    const changed = batch.filter(vessel => stampOf(vessel) !== learnedAt.get(vessel.key));
     if (changed.length === 0) return;
 
     const keys = changed.map(({ key }) => key);
@@ -39,21 +44,21 @@ export function learnHabits({ db, fleet, log, signals }: Services, habits: Habit
     }
   }
 
-  function lookUnlessBusy() {
-    looking ??= look()
+  function processBatchUnlessBusy() {
+    runningBatch ??= processBatch()
       .catch(err => log.warn({ err }, 'port calls could not be read'))
-      .finally(() => (looking = undefined));
-    return looking;
+      .finally(() => (runningBatch = undefined));
+    return runningBatch;
   }
 
   return {
     async start() {
-      timer = setInterval(lookUnlessBusy, LOOK_EVERY_MS);
-      await lookUnlessBusy();
+      timer = setInterval(processBatchUnlessBusy, TICK_INTERVAL_MS);
+      await processBatchUnlessBusy();
     },
     async stop() {
       clearInterval(timer);
-      await looking;
+      await runningBatch;
     },
   };
 }

@@ -3,7 +3,7 @@ import { bearingDeg, distanceNm, RADIANS } from '../../../domain/geo';
 import type { Port } from '../../../domain/ports/port';
 import type { SeaRouter } from '../routing/router';
 import type { Fix, LiveVessel } from '../tracking/liveVessel';
-import { byField, byRoute, isUnderWay, likeliestWay, offCourseDeg, type Way } from './way';
+import { byRoute, isUnderWay, likeliestWay, offCourseDeg, type Way, type WayFinder } from './way';
 
 const WAYS_KEPT = 50_000;
 /** A route serves until she has turned, or sailed this far or this share of it. */
@@ -37,8 +37,8 @@ export class Reckoning {
 
   constructor(private readonly router: SeaRouter) {}
 
-  /** `inBulk` says that many ships' ways to this port are wanted. */
-  wayOf(vessel: LiveVessel, fix: Fix, port: Port, inBulk: boolean): Way | null {
+  /** On a cache miss, `bulkFinder` replaces the single-route search, and its result is not cached. */
+  findWay(vessel: LiveVessel, fix: Fix, port: Port, bulkFinder?: WayFinder): Way | null {
     const key = `${vessel.key} ${port.locode}`;
     const known = this.routed.get(key);
     if (known && stillServes(known, vessel, fix)) {
@@ -46,7 +46,7 @@ export class Reckoning {
     }
     const { draughtM, particulars } = vessel;
     const ship = { loaM: particulars.loaM, beamM: particulars.beamM, draughtM };
-    if (inBulk) return likeliestWay(byField(this.router), fix, port, ship);
+    if (bulkFinder) return likeliestWay(bulkFinder, fix, port, ship);
     const way = likeliestWay(byRoute(this.router), fix, port, ship);
     this.routed.set(key, { from: fix, draughtM, way });
     return way;

@@ -4,6 +4,10 @@ import { voyagesOf } from './voyages';
 import { voyageWatcher } from './watcher';
 
 export async function voyageFeature(services: Services): Promise<WatchingFeature> {
-  const { resolve, habits } = voyagesOf(services);
-  return { routes: [], watcher: voyageWatcher(resolve), ...learnHabits(services, habits) };
+  const { resolve, habits, destinationIndex } = voyagesOf(services);
+  return {
+    routes: [],
+    watcher: voyageWatcher(resolve),
+    ...learnHabits(services, habits, destinationIndex),
+  };
 }

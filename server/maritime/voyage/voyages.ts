@@ -4,14 +4,15 @@ import type { Services } from '../services';
 import type { LiveVessel } from '../tracking/liveVessel';
 import { isStale } from '../vessels/describe';
 import { createResolver, type DestinationResolver } from './destination/resolver';
+import { DestinationIndex } from './destinationIndex';
 import { calculateEta, type Eta } from './eta';
 import { Habits } from './habits';
 import { isDependable, predictDestination, type PredictedPort } from './prediction';
 import { Reckoning } from './reckoning';
-import type { Way } from './way';
+import { createFieldWayFinder, type Way, type WayFinder } from './way';
 
 /** The nearest ships get a route each, so their ETA is the one that their own screen shows. */
-const ROUTED_ARRIVALS = 25;
+const ROUTED_ARRIVALS = 10;
 
 export interface Forecast {
   /** The port that her destination text names. */
@@ -32,21 +33,28 @@ export interface Arrival extends Eta {
 class Voyages {
   readonly resolve: DestinationResolver;
   readonly habits = new Habits();
+  readonly destinationIndex: DestinationIndex;
   private readonly reckoning: Reckoning;
 
   constructor(private readonly services: Services) {
     this.resolve = createResolver(services.ports);
     this.reckoning = new Reckoning(services.router);
+    this.destinationIndex = new DestinationIndex(services.fleet, vessel =>
+      this.getCandidateLocodes(vessel),
+    );
   }
 
   /** Costs a sea route the first time, and next to nothing while she holds her course. */
-  forecast(vessel: LiveVessel, inBulkTo?: Port): Forecast {
+  forecast(vessel: LiveVessel, bulk?: { port: Port; finder: WayFinder }): Forecast {
     const { ports, now } = this.services;
     const { fix } = vessel;
     const ways = new Map<Port, Way | null>();
     const wayTo = (port: Port) => {
       if (fix && !ways.has(port)) {
-        ways.set(port, this.reckoning.wayOf(vessel, fix, port, port === inBulkTo));
+        ways.set(
+          port,
+          this.reckoning.findWay(vessel, fix, port, port === bulk?.port ? bulk.finder : undefined),
+        );
       }
       return ways.get(port) ?? null;
     };
@@ -63,27 +71,32 @@ class Voyages {
   boundFor(locode: string): Arrival[] {
     const port = this.services.ports.find(locode);
     if (!port) return [];
-    return this.mayBeBoundFor(port).flatMap((vessel, place) => {
-      const { predicted, eta } = this.forecast(vessel, place < ROUTED_ARRIVALS ? undefined : port);
+    const bulk = { port, finder: createFieldWayFinder(this.services.router, port) };
+    return this.findCandidateVessels(port).flatMap((vessel, index) => {
+      const { predicted, eta } = this.forecast(vessel, index < ROUTED_ARRIVALS ? undefined : bulk);
       if (predicted?.port !== port || !isDependable(predicted) || !eta) return [];
       return { ...eta, vessel, predicted: predicted.basis !== 'reported' };
     });
   }
 
-  /** Nearest first. */
-  private mayBeBoundFor(port: Port): LiveVessel[] {
+  private getCandidateLocodes(vessel: LiveVessel): string[] {
+    const reported = this.resolve(vessel.reportedDest, vessel.fix)?.locode;
+    const origin = vessel.call?.locode ?? vessel.call?.lastLocode;
+    const locodes = reported ? [reported] : [];
+    if (!origin || (reported && reported !== origin)) return locodes;
+    return locodes.concat(this.habits.getPredictableLocodes(vessel, origin));
+  }
+
+  /** Sorted by great-circle distance to `port`. */
+  private findCandidateVessels(port: Port): LiveVessel[] {
     const now = this.services.now();
-    const found: { vessel: LiveVessel; awayNm: number }[] = [];
-    for (const vessel of this.services.fleet.all()) {
-      const { fix, call, reportedDest } = vessel;
+    const candidates: { vessel: LiveVessel; distance: number }[] = [];
+    for (const vessel of this.destinationIndex.getVessels(port.locode)) {
+      const { fix, call } = vessel;
       if (!fix || isStale(fix, now) || call?.locode === port.locode) continue;
-      const reported = this.resolve(reportedDest, fix);
-      const origin = call?.locode ?? call?.lastLocode;
-      const saysNothing = !reported || reported.locode === origin;
-      const byHabit = saysNothing && origin && this.habits.mayLeadTo(vessel, origin, port.locode);
-      if (reported === port || byHabit) found.push({ vessel, awayNm: distanceNm(fix, port) });
+      candidates.push({ vessel, distance: distanceNm(fix, port) });
     }
-    return found.sort((a, b) => a.awayNm - b.awayNm).map(({ vessel }) => vessel);
+    return candidates.sort((a, b) => a.distance - b.distance).map(({ vessel }) => vessel);
   }
 }
 

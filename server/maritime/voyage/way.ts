@@ -1,7 +1,7 @@
 import { bearingDeg, distanceNm, type LatLon, wrapDegrees } from '../../../domain/geo';
 import type { ShipSize } from '../../../domain/routes/limits';
 import type { PassageId } from '../../../domain/routes/passages';
-import type { SeaRouter } from '../routing/router';
+import type { DistanceField, SeaRouter } from '../routing/router';
 import type { Fix } from '../tracking/liveVessel';
 
 /** Below this she is drifting or manoeuvring, and her course and speed say nothing of her voyage. */
@@ -47,11 +47,16 @@ export const byRoute =
     return { distanceNm: route.distanceNm, courseDeg: bearingDeg(from, ahead), via: route.via };
   };
 
-/** The cheaper for many ships bound for one port. */
-export const byField =
-  (router: SeaRouter): WayFinder =>
-  (from, to, ship, avoid) =>
-    router.fieldTo(to, avoid).wayFrom(from, ship);
+/** Cheaper than `byRoute` for many ships bound for `destination`. Use it for one request only. */
+export function createFieldWayFinder(router: SeaRouter, destination: LatLon): WayFinder {
+  const fieldsByAvoided = new Map<string, DistanceField>();
+  return (from, _to, ship, avoid) => {
+    const key = avoid.join();
+    const field = fieldsByAvoided.get(key) ?? router.fieldTo(destination, avoid);
+    fieldsByAvoided.set(key, field);
+    return field.wayFrom(from, ship);
+  };
+}
 
 /** The shortest way, unless her course shows that she is going round a canal or strait. */
 export function likeliestWay(find: WayFinder, fix: Fix, to: LatLon, ship: ShipSize): Way | null {

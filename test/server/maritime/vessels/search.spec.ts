@@ -26,7 +26,7 @@ test('any one typo in a name is forgiven', () => {
     (name, typo, at, letter) => {
       const heard = { id: 'v1', name, mmsi: null, shipType: null, formerNames: [] };
       const all = () => [{ ...heard, particulars: particularsOf(heard) }];
-      const index = new VesselIndex({ all, onParticulars() {}, onRemoved() {} });
+      const index = new VesselIndex({ all, onSaved() {}, onParticulars() {}, onRemoved() {} });
       return searchNames(index, typo(name, at % name.length, letter)).slots.length === 1;
     },
   );

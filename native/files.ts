@@ -1,9 +1,10 @@
+import { errorCodes, pick, types } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { v4 as uuid } from 'uuid';
 import { MINUTE } from '../domain/time';
 import type { DeviceFiles } from '../src/services/deviceFiles';
-import { UNREACHABLE } from '../src/services/failure';
+import { hasCode, UNREACHABLE } from '../src/services/failure';
 import { authHeaders, type Credentials } from '../src/services/http';
 
 const FOLDER = `${BlobUtil.fs.dirs.CacheDir}/downloads`;
@@ -36,6 +37,24 @@ async function view(target: string, mime: string): Promise<void> {
 }
 
 export const files: DeviceFiles = {
+  async pickSpreadsheet() {
+    try {
+      // Some Android file providers label CSV files as XLS.
+      const [file] = await pick({
+        type: [types.csv, types.plainText, types.xls, types.xlsx].flat(),
+      });
+      return {
+        name: file.name ?? 'Spreadsheet',
+        // When the provider reports no size, the server's limit still applies.
+        sizeBytes: file.size ?? 0,
+        readBytes: async () => (await fetch(file.uri)).arrayBuffer(),
+      };
+    } catch (error) {
+      if (hasCode(error, errorCodes.OPERATION_CANCELED)) return undefined;
+      throw error;
+    }
+  },
+
   async download(credentials, { path, fileName, mime }) {
     // What an earlier run downloaded is no longer open in any viewer.
     await (emptied ??= BlobUtil.fs.unlink(FOLDER).catch(() => {}));

@@ -24,9 +24,14 @@ function printPage(html: string): Promise<void> {
 }
 
 export const files: DeviceFiles = {
-  async pick(accept = '') {
-    const file = (await chooseFiles({ accept })).at(0);
+  async pickDocument() {
+    const file = (await chooseFiles({ accept: '' })).at(0);
     return file && { name: file.name, sizeBytes: file.size, content: file };
+  },
+
+  async pickSpreadsheet() {
+    const file = (await chooseFiles({ accept: '.csv,.tsv,.txt,.xlsx' })).at(0);
+    return file && { name: file.name, sizeBytes: file.size, readBytes: () => file.arrayBuffer() };
   },
 
   async download(credentials, { path, fileName }) {

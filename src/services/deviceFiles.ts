@@ -7,6 +7,10 @@ export interface PickedFile {
   content: Blob;
 }
 
+export interface PickedSpreadsheet extends Omit<PickedFile, 'content'> {
+  readBytes(): Promise<ArrayBuffer>;
+}
+
 export interface ServerFile {
   /** On our server, with any query. */
   path: string;
@@ -15,8 +19,10 @@ export interface ServerFile {
 }
 
 export interface DeviceFiles {
-  /** Only on the web. `accept` lists endings, as ".csv,.xlsx". Gives nothing when cancelled. */
-  pick?(accept?: string): Promise<PickedFile | undefined>;
+  /** Web only. Resolves to undefined when the user cancels. */
+  pickDocument?(): Promise<PickedFile | undefined>;
+  /** Resolves to undefined when the user cancels. */
+  pickSpreadsheet(): Promise<PickedSpreadsheet | undefined>;
   /** A browser saves the file, and a phone opens it in the system's viewer. */
   download(credentials: Credentials, file: ServerFile): Promise<void>;
   /** Only on the web. Opens the print dialog for an HTML page on our server. */

@@ -7,7 +7,10 @@ const timeout = 2 * MINUTE;
 
 export const sheetsApi = api.injectEndpoints({
   endpoints: build => ({
-    previewSheet: build.mutation<SheetPreview, { content: Blob | string; query: PreviewQuery }>({
+    previewSheet: build.mutation<
+      SheetPreview,
+      { content: ArrayBuffer | string; query: PreviewQuery }
+    >({
       query: ({ content, query }) => ({
         method: 'POST',
         url: '/sheets/preview',

@@ -1,3 +1,4 @@
+import { pick } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import ImagePicker from 'react-native-image-crop-picker';
@@ -6,6 +7,11 @@ import { files } from '../../native/files';
 import { photos } from '../../native/photos';
 
 jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
+jest.mock('@react-native-documents/picker', () => ({
+  pick: jest.fn(),
+  types: {},
+  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
+}));
 jest.mock('react-native-image-crop-picker', () => ({
   openCamera: jest.fn(),
   openPicker: jest.fn(),
@@ -120,4 +126,22 @@ describe('opening a document', () => {
     await expect(files.download(credentials, file)).rejects.toMatchObject({ code: 'unreachable' });
     expect(BlobUtil.ios.openDocument).not.toHaveBeenCalled();
   });
+});
+
+test('a picked spreadsheet is read from its content URI', async () => {
+  const bytes = new ArrayBuffer(8);
+  const fetchMock = jest
+    .spyOn(globalThis, 'fetch')
+    .mockResolvedValue({ arrayBuffer: async () => bytes });
+  pick.mockResolvedValue([{ uri: 'content://downloads/7', name: 'Fleet.xlsx', size: 8 }]);
+
+  const file = await files.pickSpreadsheet();
+  expect(file).toMatchObject({ name: 'Fleet.xlsx', sizeBytes: 8 });
+  expect(await file.readBytes()).toBe(bytes);
+  expect(fetchMock).toHaveBeenCalledWith('content://downloads/7');
+});
+
+test('cancelling the spreadsheet picker is not an error', async () => {
+  pick.mockRejectedValue({ code: 'OPERATION_CANCELED' });
+  expect(await files.pickSpreadsheet()).toBeUndefined();
 });

@@ -37,11 +37,11 @@ function useDocumentUpload(subject: Subject) {
 }
 
 export function SubjectDocuments({ subject }: { subject: NamedSubject }) {
-  const { pick } = usePlatform().files;
-  const canUpload = useWorkspace().isAdmin && !!pick;
+  const { pickDocument } = usePlatform().files;
+  const canUpload = useWorkspace().isAdmin && !!pickDocument;
   const query = useDocumentsInfiniteQuery(subject);
   const { upload, progress, failure } = useDocumentUpload(subject);
-  const create = { label: 'Upload document', onPress: () => pick?.().then(upload) };
+  const create = { label: 'Upload document', onPress: () => pickDocument?.().then(upload) };
   const text = canUpload
     ? `Share certificates, plans or port rules with your team, up to ${formatBytes(MAX_FILE_BYTES)} each.`
     : 'A team admin can upload documents on the web.';

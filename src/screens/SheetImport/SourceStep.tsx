@@ -24,30 +24,35 @@ interface Props {
 
 export function SourceStep({ type, sheet, pasted, onPaste }: Props) {
   const { files } = usePlatform();
-  const [oversize, setOversize] = useState<string>();
+  const [fileError, setFileError] = useState<string>();
   const { label, heading, example } = WORDS[type];
 
   async function chooseFile() {
-    const file = await files.pick?.('.csv,.tsv,.txt,.xlsx');
-    if (!file) return;
-    const fits = file.sizeBytes <= SHEET_LIMIT_MB * 2 ** 20;
-    setOversize(fits ? undefined : `${file.name} is over the limit of ${SHEET_LIMIT_MB} MB.`);
-    if (fits) await sheet.read({ fileName: file.name, content: file.content });
+    setFileError(undefined);
+    try {
+      const file = await files.pickSpreadsheet();
+      if (!file) return;
+      if (file.sizeBytes > SHEET_LIMIT_MB * 2 ** 20) {
+        setFileError(`${file.name} is over the limit of ${SHEET_LIMIT_MB} MB.`);
+        return;
+      }
+      await sheet.read({ fileName: file.name, content: await file.readBytes() });
+    } catch {
+      setFileError('The file could not be opened. Save it on this device and choose it again.');
+    }
   }
 
   if (sheet.busy) return <Spinner />;
   return (
     <>
-      <Notice tone="error" text={oversize} />
+      <Notice tone="error" text={fileError} />
       <ReadingFailure sheet={sheet} />
-      {files.pick && (
-        <EmptyState
-          icon="file-table-outline"
-          title="Upload CSV or XLSX"
-          text={`It needs a column headed ${heading}. Its other columns can fill your team's fields.`}
-          action={{ label: 'Choose a file', onPress: chooseFile }}
-        />
-      )}
+      <EmptyState
+        icon="file-table-outline"
+        title="Upload CSV or XLSX"
+        text={`It needs a column headed ${heading}. Its other columns can fill your team's fields.`}
+        action={{ label: 'Choose a file', onPress: chooseFile }}
+      />
       <TextField
         multiline
         numberOfLines={6}
@@ -60,7 +65,7 @@ export function SourceStep({ type, sheet, pasted, onPaste }: Props) {
         onChangeText={onPaste}
       />
       <Button
-        kind={files.pick ? 'secondary' : 'primary'}
+        kind="secondary"
         label="Preview"
         disabled={pasted.trim() === ''}
         onPress={() => sheet.read({ fileName: 'Pasted text', content: pasted })}

@@ -5,7 +5,7 @@ import { usePreviewSheetMutation } from '../../store/sheetsApi';
 
 /** A sheet, and all that the user has said about how to read it. */
 export interface Reading extends Pick<PreviewQuery, 'fileName' | 'dates' | 'decimal'> {
-  content: Blob | string;
+  content: ArrayBuffer | string;
   /** What each column fills, by its place. */
   uses?: Record<number, string>;
 }

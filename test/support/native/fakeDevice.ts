@@ -18,5 +18,5 @@ export function fakeDevice() {
     removeKept: async file => void kept.delete(file),
     showFromServer: async ({ serverUrl }, path) => ({ uri: serverUrl + path }),
   };
-  return { photos, files: { download: jest.fn(async () => {}) } };
+  return { photos, files: { pickSpreadsheet: jest.fn(), download: jest.fn(async () => {}) } };
 }

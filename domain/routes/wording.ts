@@ -14,19 +14,26 @@ export const namePassages = (passages: readonly PassageId[], joint = ', '): stri
   passages.map(passage => PASSAGE_NAMES[passage]).join(joint);
 
 /** Names a variant by the passages that set it apart from the others. */
-export function variantTitle(
+export function formatVariantTitle(
   { via }: RouteVariant,
   variants: readonly RouteVariant[],
-  most = 2,
+  maxPassages = 2,
 ): string {
-  const usedBy = (passage: PassageId) => variants.filter(other => other.via.includes(passage));
-  const telling = PASSAGE_IDS.filter(passage => {
-    const users = usedBy(passage).length;
-    return users === 1 || (users > 0 && users < variants.length);
+  const distinguishing = PASSAGE_IDS.filter(passage => {
+    const variantCount = variants.filter(other => other.via.includes(passage)).length;
+    return variantCount === 1 || (variantCount > 0 && variantCount < variants.length);
   });
-  const taken = telling.filter(passage => via.includes(passage));
-  if (taken.length > 0) return `Via ${namePassages(taken.slice(0, most), ' and ')}`;
-  return telling.length > 0 ? `Avoiding ${PASSAGE_NAMES[telling[0]]}` : 'Direct route';
+  const used = distinguishing.filter(passage => via.includes(passage));
+  const avoided = distinguishing.find(
+    passage => variants[0].via.includes(passage) && !via.includes(passage),
+  );
+  const isSubsetOfShortest = used.every(passage => variants[0].via.includes(passage));
+
+  if (avoided && isSubsetOfShortest) return `Avoiding ${PASSAGE_NAMES[avoided]}`;
+  if (used.length > 0) return `Via ${namePassages(used.slice(0, maxPassages), ' and ')}`;
+  return distinguishing.length > 0
+    ? `Avoiding ${PASSAGE_NAMES[distinguishing[0]]}`
+    : 'Direct route';
 }
 
 /** "+3,430 nm · +11.9 days · +357 t". */

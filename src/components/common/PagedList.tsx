@@ -1,13 +1,13 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import type { Page } from '../../../domain/paging';
-import { READING_WIDTH, space, useRoomy } from '../../styles';
+import { READING_WIDTH, space, TOUCH_TARGET, useRoomy } from '../../styles';
 import { Button } from './Button';
 import { Column } from './Flex';
 import { type QueryState, Waiting } from './Loaded';
 import { type Sorting, type TableColumn, TableHead, TableRow, useSortedRows } from './table';
 
-const MIN_COLUMN_WIDTH = 90;
+const MIN_COLUMN_WIDTH = 82;
 
 export interface PagedQuery<Item> extends QueryState<{ pages: Page<Item>[] }> {
   hasNextPage?: boolean;
@@ -95,7 +95,11 @@ export function PagedList<Item>({
   );
   if (!table) return list;
 
-  const minWidth = table.columns.reduce((sum, { grow = 1 }) => sum + grow * MIN_COLUMN_WIDTH, 0);
+  const fixedWidth = 2 * space.gutter + (table.control ? TOUCH_TARGET : 0);
+  const minWidth = table.columns.reduce(
+    (sum, { grow = 1 }) => sum + grow * MIN_COLUMN_WIDTH,
+    fixedWidth,
+  );
   return (
     <ScrollView
       horizontal

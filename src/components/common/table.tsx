@@ -138,7 +138,7 @@ const useStyles = themedStyles(palette => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.sm,
     paddingVertical: space.xs,
   },
   numeric: { justifyContent: 'flex-end' },

@@ -9,6 +9,9 @@ import { usePortMarkersQuery } from '../../store/mapApi';
 import { MapView } from './MapView';
 import { useMapCamera } from './useMapCamera';
 
+/** Added to the fit's own margin, so that no fitted point lies under the zoom buttons. */
+const ZOOM_CONTROL_CLEARANCE = 36;
+
 interface Props {
   label: string;
   features: readonly Shape[];
@@ -33,10 +36,14 @@ function shapeData(features: readonly Shape[]) {
 /** A map of routes, tracks or areas. It fills its parent. */
 export function OverlayMap({ features, vessels, fit, onPress, ...view }: Props) {
   const bounds = useMemo(() => fit && boundsOf(fit), [fit]);
-  const fitTo = (size: Size) => bounds && cameraShowing(bounds, size, view.padding);
-  const camera = useMapCamera(size => fitTo(size) ?? worldCamera(size));
+  const fitPadding = {
+    ...view.padding,
+    right: (view.padding?.right ?? 0) + ZOOM_CONTROL_CLEARANCE,
+  };
+  const fitCamera = (size: Size) => bounds && cameraShowing(bounds, size, fitPadding);
+  const camera = useMapCamera(size => fitCamera(size) ?? worldCamera(size));
   const { moveTo } = camera;
-  const { lat, lon, zoom } = fitTo(camera.size) ?? {};
+  const { lat, lon, zoom } = fitCamera(camera.size) ?? {};
   useEffect(() => {
     if (lat !== undefined && lon !== undefined && zoom !== undefined) moveTo({ lat, lon, zoom });
   }, [lat, lon, zoom, moveTo]);

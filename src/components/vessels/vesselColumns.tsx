@@ -24,15 +24,15 @@ function looks(format: Formatter): Record<VesselSort, Look> {
     draftM === null || draftBasis === 'register' ? length(draftM) : `${length(draftM)} (est.)`;
   return {
     name: { title: 'Name', grow: 2, cell: nameCell },
-    imo: { title: 'IMO', grow: 0.8, cell: ({ imo }) => imo },
-    flag: { title: 'Flag', grow: 0.5, cell: ({ flag }) => flag },
+    imo: { title: 'IMO', grow: 0.95, cell: ({ imo }) => imo },
+    flag: { title: 'Flag', grow: 0.6, cell: ({ flag }) => flag },
     segment: { title: 'Segment', cell: ({ segment }) => segment },
     subSegment: { title: 'Sub-segment', grow: 1.6, cell: subSegmentLabel },
     loaM: { title: 'Length', grow: 0.8, numeric: true, cell: ({ loaM }) => length(loaM) },
     beamM: { title: 'Beam', grow: 0.7, numeric: true, cell: ({ beamM }) => length(beamM) },
     draftM: { title: 'Max draught', grow: 1.1, numeric: true, cell: draught },
-    dwt: { title: 'DWT', grow: 0.7, numeric: true, cell: ({ dwt }) => dwt && formatNumber(dwt) },
-    yearBuilt: { title: 'Built', grow: 0.6, numeric: true, cell: ({ yearBuilt }) => yearBuilt },
+    dwt: { title: 'DWT', grow: 0.9, numeric: true, cell: ({ dwt }) => dwt && formatNumber(dwt) },
+    yearBuilt: { title: 'Built', grow: 0.7, numeric: true, cell: ({ yearBuilt }) => yearBuilt },
     status: {
       title: 'Status',
       grow: 1.3,

@@ -50,7 +50,7 @@ const estimateColumns = (format: Formatter): FactColumn[] => [
   {
     key: 'eta',
     title: 'Calculated ETA',
-    grow: 1.7,
+    grow: 1.6,
     cell: item => item.etaPredicted && format.dateTime(item.etaPredicted),
   },
   { key: 'load', title: 'Load (est.)', grow: 0.8, cell: item => loadLabel(item.loadCondition) },
@@ -59,7 +59,7 @@ const estimateColumns = (format: Formatter): FactColumn[] => [
 const fieldColumn = (field: Field): FactColumn => ({
   key: fieldParam(field.id),
   title: field.name,
-  grow: field.type === 'text' ? 1.7 : 1.25,
+  grow: field.type === 'text' ? 1.5 : 1.25,
   numeric: field.type === 'number',
   cell: item => formatFieldValue(field, item.fields[field.id]),
 });

@@ -6,7 +6,7 @@ import {
   namePassages,
   NOT_FOR_NAVIGATION,
   routeNote,
-  variantTitle,
+  formatVariantTitle,
 } from '../../../domain/routes/wording';
 import { Button, Column, Inline, Notice, Txt } from '../../components/common';
 import { RouteCosts } from '../../components/costs/RouteCosts';
@@ -33,7 +33,7 @@ interface Props {
 const toBeCosted = ({ variants, ets }: RouteResult) =>
   variants.map(variant => ({
     ...variant,
-    name: variantTitle(variant, variants, 1),
+    name: formatVariantTitle(variant, variants, 1),
     allowanceShare: certainShare(ets, 'owedShare'),
     canals: variant.via.filter(passage => CANALS.includes(passage)).map(id => PASSAGE_NAMES[id]),
   }));

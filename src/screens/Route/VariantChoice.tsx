@@ -1,5 +1,5 @@
 import type { RouteVariant } from '../../../domain/routes/route';
-import { describeExtra, formatDays, variantTitle } from '../../../domain/routes/wording';
+import { describeExtra, formatDays, formatVariantTitle } from '../../../domain/routes/wording';
 import { Column, Icon, Touch, Txt } from '../../components/common';
 import { useFormat } from '../../hooks/useSession';
 import { radius, space, themedStyles, usePalette } from '../../styles';
@@ -31,7 +31,7 @@ export function VariantChoice({ variants, chosen, onChoose }: Props) {
           >
             <Icon name={isChosen ? 'radiobox-marked' : 'radiobox-blank'} colour={colour} />
             <Column fill gap="none">
-              <Txt variant="label">{variantTitle(variant, variants)}</Txt>
+              <Txt variant="label">{formatVariantTitle(variant, variants)}</Txt>
               <Txt variant="small" quiet>
                 {index === 0
                   ? `Shortest · ${format.distance(variant.distanceNm)} · ${formatDays(variant.days)}`

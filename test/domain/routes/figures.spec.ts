@@ -7,7 +7,7 @@ import {
   speedToArrive,
 } from '../../../domain/routes/figures';
 import { misfitOf } from '../../../domain/routes/limits';
-import { variantTitle } from '../../../domain/routes/wording';
+import { formatVariantTitle } from '../../../domain/routes/wording';
 import { DAY } from '../../../domain/time';
 
 const sailing = { departAt: Date.UTC(2027, 0, 1), speedKn: 12, consumptionTPerDay: 30 };
@@ -66,15 +66,18 @@ test('a canal takes less draught from a larger hull, and an unknown size rules n
 });
 
 test('a variant is named by what sets it apart', () => {
-  const titles = (...vias) => {
+  const getTitles = (...vias) => {
     const variants = vias.map(via => ({ via }));
-    return variants.map(variant => variantTitle(variant, variants));
+    return variants.map(variant => formatVariantTitle(variant, variants));
   };
-  expect(titles(['dover', 'suez'], ['dover', 'cape-of-good-hope'])).toEqual([
+  expect(getTitles(['dover', 'suez'], ['dover', 'cape-of-good-hope'])).toEqual([
     'Via Suez Canal',
     'Via Cape of Good Hope',
   ]);
-  expect(titles(['dover'], [])).toEqual(['Via Dover Strait', 'Avoiding Dover Strait']);
-  expect(titles(['gibraltar'])).toEqual(['Via Strait of Gibraltar']);
-  expect(titles([])).toEqual(['Direct route']);
+  expect(getTitles(['dover'], [])).toEqual(['Via Dover Strait', 'Avoiding Dover Strait']);
+  expect(getTitles(['panama', 'dover'], ['panama'], ['magellan', 'dover'])[1]).toBe(
+    'Avoiding Dover Strait',
+  );
+  expect(getTitles(['gibraltar'])).toEqual(['Via Strait of Gibraltar']);
+  expect(getTitles([])).toEqual(['Direct route']);
 });

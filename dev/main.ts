@@ -16,9 +16,12 @@ import { openFeedServer } from './feedServer';
 import { openMailCatcher } from './mailCatcher';
 import { replayLog } from './replay';
 import { seedSamples } from './samples';
+import { simulateFleet } from './simulation/fleet';
 import { runSimulation } from './simulation/run';
 import { AGENT, ANALYST, openTestTeam, TEST_PASSWORD } from './testAccounts';
 import { openDevWebApp } from './webApp';
+
+const SIMULATED_SHIP_COUNT = 4000;
 
 const printMail = ({ to, subject, text }: Mail) =>
   console.log(`\nMail to ${to}: ${subject}\n${text.trim().replace(/^/gm, '  | ')}`);
@@ -65,6 +68,10 @@ async function main() {
   });
 
   await prepareCaches(settings.CACHE_DIR, console);
+  if (source === 'simulated') console.log('Generating the simulated fleet and its history');
+  // Before the server starts, because it blocks the event loop for longer than the lock timeout.
+  const ships =
+    source === 'simulated' ? await simulateFleet(SIMULATED_SHIP_COUNT, settings.CACHE_DIR) : [];
   const http = createServer();
   const webApp = await openDevWebApp(http);
   const server = await start({ ...realParts(settings), http, webApp: webApp.handler });
@@ -76,7 +83,7 @@ async function main() {
   if (source === 'simulated') {
     const { services } = server;
     const operator = new ApiClient(server.address, settings.OPERATOR_TOKEN);
-    await runSimulation(services, operator, feed);
+    await runSimulation(services, operator, feed, ships);
     await seedSamples({ ...team, operator, services });
   }
   showMail = true;

@@ -9,9 +9,8 @@ import type { FeedServer } from '../feedServer';
 import { positionSentence, staticSentence } from '../nmea';
 import { broadcast } from './broadcast';
 import { writePastLog, writeRegister } from './files';
-import { type SimulatedShip, simulateFleet } from './fleet';
+import type { SimulatedShip } from './fleet';
 
-const SHIPS = 4000;
 const PAST_MS = 10 * DAY;
 const SECONDS_BETWEEN_REPORTS = 10;
 const SHIPS_PER_PUSH = 5000;
@@ -64,13 +63,12 @@ export async function runSimulation(
   { settings, fleet }: Services,
   operator: ApiClient,
   feed: FeedServer,
+  ships: SimulatedShip[],
 ) {
-  console.log('Putting the simulated fleet to sea');
-  const ships = await simulateFleet(SHIPS, settings.CACHE_DIR);
   const lastHeard = Math.max(Date.now() - PAST_MS, ...fleet.all().map(({ fix }) => fix?.at ?? 0));
   if (fleet.all().length === 0) await importRegister(settings.DATABASE_URL, ships);
   if (Date.now() - lastHeard > HOUR)
     await importPast(settings.DATABASE_URL, ships, lastHeard + 30 * MINUTE);
   await rollCall(operator, ships);
-  broadcast(ships, feed, SHIPS / SECONDS_BETWEEN_REPORTS);
+  broadcast(ships, feed, ships.length / SECONDS_BETWEEN_REPORTS);
 }

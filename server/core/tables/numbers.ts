@@ -9,8 +9,8 @@ const GROUPING: Record<DecimalMark, RegExp> = { point: /[, ']/g, comma: /[. ']/g
 const CURRENCY = /(US\$|USD|EUR|GBP|[$€£¥]) ?/i;
 const UNIT = / ?(m|metres|meters|m?t|tonnes|dwt|gt|kn|kts|knots|°)$/i;
 
-/** Drops a currency or unit, and gives the forms of minus as one: "−5", "(5)". */
-const bare = (text: string) =>
+/** Removes a currency or unit, and rewrites "−5", "(5)" and "5-" as "-5". */
+const normalizeNumberText = (text: string) =>
   text
     .normalize('NFKC')
     .replace(/’/g, "'")
@@ -18,11 +18,12 @@ const bare = (text: string) =>
     .replace(UNIT, '')
     .trim()
     .replace(/^[−–]/, '-')
-    .replace(/^\((.+)\)$/, '-$1');
+    .replace(/^\((.+)\)$/, '-$1')
+    .replace(/^(.*\d)-$/, '-$1');
 
 /** The number that the text spells with this decimal mark, or NaN. */
 export function parseNumber(text: string, mark: DecimalMark): number {
-  const digits = bare(text);
+  const digits = normalizeNumberText(text);
   if (!FORMS[mark].test(digits)) return NaN;
   const value = Number(digits.replace(GROUPING[mark], '').replace(',', '.'));
   return Number.isFinite(value) ? value : NaN;

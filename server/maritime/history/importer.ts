@@ -73,7 +73,9 @@ async function* readFiles(files: string[], context: ImportContext, notes: string
     let count = 0;
     for await (const reports of readFile(file, context, notes)) {
       count += reports.length;
-      context.progress(`${basename(file)}: read ${countOf(count, 'report')}`);
+      context.progress(
+        `${basename(file)}: read ${formatNumber(count)} position and vessel reports`,
+      );
       yield reports;
     }
     if (count > 0) continue;

@@ -84,13 +84,18 @@ export function meanPrice(chart: Chart, prices: Float64Array, a: LatLon, b: LatL
   const stepX = east / steps;
   const stepY = north / steps;
   let sum = 0;
-  for (let step = 0; step <= steps && sum < Infinity; step++) {
-    const value = readPixel(
+  let step = 0;
+  while (step <= steps && sum < Infinity) {
+    const pixel = readPixel(
       chart,
       Math.floor(x + stepX * step) | 0,
       Math.floor(y + stepY * step) | 0,
     );
-    sum += prices[Math.min(value, OFFING)];
+    const value = Math.min(pixel, OFFING);
+    // Far from land, one sample stands for up to three pixels, all well within its clearance.
+    const stride = Math.min(1 + (Math.max(0, value - OPEN) >> 2), steps + 1 - step);
+    sum += stride * prices[value];
+    step += stride;
   }
   return sum / (steps + 1);
 }

@@ -15,11 +15,11 @@ import { placeNodes } from './nodes';
 import { paintChart } from './paint';
 
 /** Raise this with any change to the code that builds the graph, so that caches are rebuilt. */
-const METHOD = 2;
+const BUILD_VERSION = 3;
 
 /** All that the graph depends on. */
 export const graphInputs = (): unknown => [
-  [METHOD, SCALES, MILE_PRICES, LANDMARK_TABLES],
+  [BUILD_VERSION, SCALES, MILE_PRICES, LANDMARK_TABLES],
   [coastEditions(), PASSAGE_IDS, GATES, FAIRWAYS, SHOALS, LAKES],
 ];
 

@@ -3,7 +3,7 @@ import { positionSentence, staticSentence } from '../../../../dev/nmea';
 import { readSettings } from '../../../../server/core/settings';
 import { realParts } from '../../../../server/parts';
 import { start } from '../../../../server/start';
-import { box, feedOf, launchShip, line, minutes } from '../../../support/alerts';
+import { feedOf, launchShip, line, minutes } from '../../../support/alerts';
 import { expect, test } from '../../../support/server';
 
 const MERIDIAN = line([-30, 39], [-30, 41]);

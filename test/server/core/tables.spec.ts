@@ -189,3 +189,8 @@ test('exported text never runs as a formula, and negative numbers stay numbers',
   expect(csv).toBe(`\uFEFFName,LOA\r\n'=1+1,-12.5\r\n' @A1,0\r\n'-2+3,\r\n"a;'=B2",1\r\n`);
   expect((await read(csv)).rows.map(([name]) => name)).toEqual(['=1+1', '@A1', '-2+3', 'a;=B2']);
 });
+
+test('every notation for a negative number parses to the same value', () => {
+  const values = ['-3.25', '−3.25', '(3.25)', '3.25-'].map(text => parseNumber(text, 'point'));
+  expect(values).toEqual([-3.25, -3.25, -3.25, -3.25]);
+});

@@ -7,8 +7,9 @@ const withValue =
   call =>
   async ({ admin, vessel }) => {
     const subject = { subjectType: 'vessel', subjectId: vessel.id };
-    const [known] = (await admin.get('/fields')).items;
-    const field = known ?? (await admin.post('/fields', newField));
+    const { items: fields } = await admin.get('/fields');
+    const existingField = fields.find(({ subjectType }) => subjectType === 'vessel');
+    const field = existingField ?? (await admin.post('/fields', newField));
     await admin.patch('/field-values', { ...subject, values: { [field.id]: SECRET } });
     const newList = { name: SECRET, type: 'vessel', colour: '#112233', itemIds: [vessel.id] };
     return call({ field, subject, vessel, list: await admin.post('/lists', newList) });

@@ -7,7 +7,6 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { enableScreens } from 'react-native-screens';
 import { AlertDelivery } from '../components/alerts/AlertDelivery';
 import { BannerHost } from '../components/BannerHost';
 import { FieldWork } from '../components/notes/FieldWork';
@@ -18,9 +17,6 @@ import { linking } from './linking';
 import { TabBar } from './TabBar';
 import { tabName, TABS } from './tabs';
 import { TabStack } from './TabStack';
-
-// Off by default on the web, where inactive tabs would stay in the keyboard's tab order.
-enableScreens();
 
 const Tabs = createBottomTabNavigator();
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;

@@ -5,7 +5,7 @@ const CREDITS = {
   Data: {
     'Ships, prices and changing layers':
       'From the sources that the operator of this server has connected. Each shows its source and date.',
-    Coastlines:
+    'Coastlines and lakes':
       '© OpenStreetMap contributors, under the Open Database Licence, by way of geo-maps.',
     'Land and borders': 'Natural Earth, public domain, by way of world-atlas.',
     'Satellite picture': 'NASA Blue Marble, public domain.',

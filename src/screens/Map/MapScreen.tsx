@@ -59,6 +59,8 @@ function LiveMap({ inView, selected }: Props) {
     isWithin(camera.bounds, geometry.coordinates),
   );
 
+  const isConstraintCardOpen = tappedSpot !== undefined && zones.length > 0;
+
   function open({ vessel, port }: MapSubject) {
     if (vessel) navigation.navigate('Vessel', { id: vessel });
     else if (port) navigation.navigate('Port', { locode: port });
@@ -92,17 +94,19 @@ function LiveMap({ inView, selected }: Props) {
       onHover={setHover}
     >
       {inView && baseMap === 'light' && <StatusBar barStyle="dark-content" />}
-      <View style={styles.corner}>
-        {!selected && (subject.vessel ?? subject.port) ? (
-          <SubjectCard subject={subject} onOpen={() => open(chosen)} />
-        ) : (
-          <Legend fleet={markers.fleet} lists={markers.lists} shown={inSight.length} />
-        )}
-      </View>
+      {!isConstraintCardOpen && (
+        <View style={styles.corner}>
+          {!selected && (subject.vessel ?? subject.port) ? (
+            <SubjectCard subject={subject} onOpen={() => open(chosen)} />
+          ) : (
+            <Legend fleet={markers.fleet} lists={markers.lists} shown={inSight.length} />
+          )}
+        </View>
+      )}
       <MapControls vesselId={subject.vessel?.id} onFound={show}>
         <MapNotices {...markers} />
       </MapControls>
-      {tappedSpot && zones.length > 0 && (
+      {isConstraintCardOpen && (
         <View style={styles.constraints}>
           <ConstraintCard {...tappedSpot} kinds={zones} onClose={() => setTappedSpot(undefined)} />
         </View>

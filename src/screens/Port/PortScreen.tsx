@@ -17,7 +17,7 @@ import { ActionsSheet } from './ActionsSheet';
 import { PORT_TABS } from './tabs';
 import { usePortActions } from './usePortActions';
 
-/** Below this window height, the actions are in a menu so that the list stays visible. */
+/** Below this window height (at font scale 1), the actions are in a menu so that the list stays visible. */
 const MIN_HEIGHT_FOR_ACTION_TILES = 660;
 
 function useLocalTime(timeZone: string): string {
@@ -43,8 +43,8 @@ function OpenPort({ port }: { port: PortDetail }) {
   const [sheet, setSheet] = useState<'actions' | 'lists'>();
   const closeSheet = () => setSheet(undefined);
   const actions = usePortActions(port, () => setSheet('lists'));
-  const menuAction: HeaderAction | false = useWindowDimensions().height <
-    MIN_HEIGHT_FOR_ACTION_TILES && {
+  const { height, fontScale } = useWindowDimensions();
+  const menuAction: HeaderAction | false = height / fontScale < MIN_HEIGHT_FOR_ACTION_TILES && {
     label: 'Actions',
     icon: 'dots-vertical',
     onPress: () => setSheet('actions'),

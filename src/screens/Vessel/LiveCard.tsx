@@ -31,11 +31,11 @@ function Figure({ label, value, stale, children }: FigureProps) {
   const styles = useStyles();
   const known = value !== UNKNOWN;
   return (
-    <Column fill gap="none" role="group" aria-label={label}>
+    <Column gap="none" role="group" aria-label={label} style={styles.figure}>
       <Txt variant="small" quiet>
         {label}
       </Txt>
-      <Inline wrap gap="xs" style={styles.value}>
+      <Inline gap="xs" style={styles.value}>
         <Txt variant={known ? 'title' : 'body'} quiet={stale || !known}>
           {value}
         </Txt>
@@ -49,7 +49,7 @@ function Figures({ position: { sogKn, cogDeg, draughtM, stale } }: { position: P
   const styles = useStyles();
   const format = useFormat();
   return (
-    <Inline style={styles.figures}>
+    <Inline wrap style={styles.figures}>
       <Figure label="Speed" value={format.speed(sogKn)} stale={stale} />
       <Figure label="Course" value={formatBearing(cogDeg)} stale={stale}>
         {cogDeg !== null && !!sogKn && (
@@ -107,5 +107,6 @@ const useStyles = themedStyles(palette => ({
     borderBottomWidth: 1,
     borderBottomColor: palette.rule,
   },
-  value: { minHeight: 32, alignContent: 'center' },
+  figure: { flexGrow: 1 },
+  value: { minHeight: 32 },
 }));

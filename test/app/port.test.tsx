@@ -1,5 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { press, renderApp, type } from '../support/native/renderApp';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { press, renderApp, type, waitForQuery } from '../support/native/renderApp';
 
 const port = {
   locode: 'SGJUR',
@@ -60,12 +60,11 @@ const script = {
 };
 
 async function openPortScreen() {
-  const server = await renderApp({ script });
+  await renderApp({ script });
   await press('Search', 'tab');
   fireEvent.press(await screen.findByText('Ports'));
   fireEvent.changeText(await screen.findByRole('searchbox'), 'jurong');
   await press(/Jurong Island/);
-  return server;
 }
 
 test("traffic times are in the port's time zone", async () => {
@@ -90,12 +89,9 @@ test('"Who can get there" lists the earliest arrival and counts hidden vessels',
 });
 
 test('"Who can get there" sends the entered deadline and speed', async () => {
-  const { calls } = await openPortScreen();
+  await openPortScreen();
   await press('Who can get there');
   fireEvent(await screen.findByTestId('date'), 'change', '2999-01-01T06:00');
   await type('Speed', '12,5');
-  const getLastQuery = () => calls.findLast(call => call.key.endsWith('/reach')).query;
-  await waitFor(() =>
-    expect(getLastQuery()).toMatchObject({ by: '2999-01-01T06:00:00.000Z', speedKn: '12.5' }),
-  );
+  await waitForQuery('GET /ports/SGJUR/reach', { by: '2999-01-01T06:00:00.000Z', speedKn: '12.5' });
 });

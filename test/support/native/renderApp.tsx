@@ -1,5 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  cleanup,
+  configure,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { View } from 'react-native';
 import { App } from '../../../App';
 import { DEFAULT_PREFERENCES } from '../../../domain/accounts';
@@ -52,6 +59,13 @@ export const press = async (name, role = 'button') =>
   fireEvent.press(await screen.findByRole(role, { name }));
 export const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
+
+/** Matches any request to `key`, because concurrent requests can arrive in either order. */
+export const waitForQuery = (key, expectedQuery) =>
+  waitFor(() => {
+    const queries = standIn.calls.filter(call => call.key === key).map(call => call.query);
+    expect(queries).toContainEqual(expect.objectContaining(expectedQuery));
+  });
 
 afterEach(async () => {
   cleanup();

@@ -9,7 +9,8 @@ const REMOVE_AT = -120;
 interface Props {
   /** Answers whether the row is gone; if not, it slides back. */
   onRemove(): Promise<boolean>;
-  children: ReactNode;
+  /** The row must ignore presses while `isSwiping`: releasing a swipe also emits a press. */
+  children(isSwiping: boolean): ReactNode;
 }
 
 export function SwipeToRemove({ onRemove, children }: Props) {
@@ -44,9 +45,9 @@ export function SwipeToRemove({ onRemove, children }: Props) {
             </Txt>
           </Inline>
         )}
-        <Animated.View style={{ transform: [{ translateX: shift }] }}>{children}</Animated.View>
-        {/* Keeps the end of a swipe from counting as a press on the row. */}
-        {swiping && <View style={StyleSheet.absoluteFill} />}
+        <Animated.View style={{ transform: [{ translateX: shift }] }}>
+          {children(swiping)}
+        </Animated.View>
       </View>
     </GestureDetector>
   );

@@ -89,12 +89,16 @@ export function ListItems({ list, header }: { list: List; header: ReactNode }) {
         }
         renderCard={item => (
           <SwipeToRemove onRemove={() => remove(item)}>
-            <ItemCard
-              item={item}
-              facts={facts}
-              controls={removeButton(item)}
-              onPress={() => open(item)}
-            />
+            {isSwiping => (
+              <ItemCard
+                item={item}
+                facts={facts}
+                controls={removeButton(item)}
+                onPress={() => {
+                  if (!isSwiping) open(item);
+                }}
+              />
+            )}
           </SwipeToRemove>
         )}
         table={{

@@ -47,6 +47,9 @@ function quotedRowAt(lines: string[], first: number, separator: string) {
   }
 }
 
+const removeSpacesBeforeQuotes = (text: string, separator: string) =>
+  text.includes('"') ? text.replace(new RegExp(`([${separator}]) +"(?!")`, 'g'), '$1"') : text;
+
 /** Splits text into rows as it arrives. */
 class RowSplitter {
   private separator?: string;
@@ -60,7 +63,7 @@ class RowSplitter {
     if (cut < 0) return [];
 
     const separator = (this.separator ??= findSeparator(text));
-    const block = text.slice(0, cut).replace(new RegExp(`([${separator}]) +"(?!")`, 'g'), '$1"');
+    const block = removeSpacesBeforeQuotes(text.slice(0, cut), separator);
     const lines = block.split('\n');
     const { data, errors } = parse(block, separator);
     return errors.length === 0 && data.length === lines.length

@@ -3,7 +3,7 @@ import type { Cell } from './csv';
 import { unguard } from './formulas';
 import { cellText, type Header } from './header';
 import { type Convention, DATES, DECIMALS, type Spelling } from './spelling';
-import { parseDay } from './times';
+import { parseDay, parseUtcIsoTime } from './times';
 
 /** Thrown while reading a row, it refuses that row alone. `reason` must not vary with the row. */
 export class BadRow {
@@ -41,6 +41,8 @@ export interface RowContext<Column extends string> extends Header<Column> {
 }
 
 const PLAIN_NUMBER = /^-?(?![1-9]\d{0,2}\.\d{3}$)\d{1,15}(\.\d+)?$/;
+/** Text that needs no trimming, normalizing or further checks. */
+const PLAIN_TEXT = /^\w(?:[\w :.-]*\w)?$/;
 const NO_TEXT = /^([-–—]*|#?n\/a)$/i;
 const NO_VALUE = /^(n\.?a\.?|nan|null|none|unknown|undefined|tb[acdn]|\?+)$/i;
 const SPREADSHEET_ERROR = /^#(REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!)$/;
@@ -57,6 +59,7 @@ export class Row<Column extends string> {
   text(column: Column | number): string | null {
     const cell = this.cell(column);
     if (cell === '') return null;
+    if (typeof cell === 'string' && PLAIN_TEXT.test(cell)) return cell;
     const text = cellText(cell);
     if (text.includes('\uFFFD')) this.refuse(column, 'is not UTF-8 text (save as "CSV UTF-8")');
     if (SPREADSHEET_ERROR.test(text)) this.refuse(column, 'holds a spreadsheet error');
@@ -76,7 +79,9 @@ export class Row<Column extends string> {
 
   /** Milliseconds since 1970. A time that names no zone is UTC. */
   time(column: Column | number): number | null {
-    return this.readBy(DATES, column, this.text(column), 'is not a date');
+    const text = this.text(column);
+    if (text === null) return null;
+    return parseUtcIsoTime(text) ?? this.readBy(DATES, column, text, 'is not a date');
   }
 
   /** A calendar date, as "2027-01-07". */
@@ -105,6 +110,7 @@ export class Row<Column extends string> {
 
   private readNumber(column: Column | number, piece: string | undefined, whole: boolean) {
     const cell = piece ?? this.cell(column);
+    if (cell === '') return null;
     if (typeof cell === 'number' || PLAIN_NUMBER.test(cell)) return Number(cell);
     const text = piece === undefined ? this.text(column) : NO_TEXT.test(piece) ? null : piece;
     const asThousands = whole ? (cell.includes('.') ? 'comma' : 'point') : undefined;

@@ -11,6 +11,7 @@ const EXCEL_EPOCH = Date.UTC(1899, 11, 30);
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /i;
 const CLOCK =
   /(?:T|,? +|_)(\d\d?):(\d\d)(?::(\d\d(?:[.,]\d+)?))? ?([AP]M)? ?(?:Z|UTC|GMT)?(?:([+-])(\d\d?):?(\d\d)?)?$/i;
+const UTC_ISO_TIME = /^(\d{4})-(\d\d)-(\d\d)[T ](\d\d):(\d\d):(\d\d)Z?$/;
 const COMPACT = /^((?:19|20)\d\d)(\d\d)(\d\d)(?:[T_ ]?(\d\d)(\d\d)(\d\d)?Z?)?$/;
 const YEAR_FIRST = /^(\d{4})[-/. ](\d\d?|[a-z]{3,9})[-/. ](\d\d?)$/i;
 const NUMERIC = /^(\d\d?)([-/]|\. ?)(\d\d?)\2(\d{4}|\d\d)$/;
@@ -59,6 +60,16 @@ function parseCount(count: number): number {
   }
   if (count > 5e8 && count < 5e9) return Math.round(count * SECOND);
   return count > 5e11 && count < 5e12 ? Math.round(count) : NaN;
+}
+
+/** Fast path for the most common timestamp format. Returns undefined for any other `text`. */
+export function parseUtcIsoTime(text: string): number | undefined {
+  const match = UTC_ISO_TIME.exec(text);
+  if (!match) return undefined;
+  const time =
+    dayOf(match[1], match[2], match[3]) +
+    timeOfDay(Number(match[4]), Number(match[5]), Number(match[6]));
+  return Number.isNaN(time) ? undefined : time;
 }
 
 /** Milliseconds since 1970, or NaN. A time that names no zone is UTC. */

@@ -96,5 +96,5 @@ export function buildStyle({
   };
 }
 
-export const SUBJECT_LAYERS = ['featured', 'ports', 'vessels'];
+export const SUBJECT_LAYERS = ['featured', 'featured-circles', 'ports', 'vessels'];
 export const SHAPE_LAYERS = ['overlay-points', 'overlay-lines', 'overlay-dashes', 'overlay-areas'];

@@ -2,6 +2,9 @@ import { type ListLayer, MARKER_SHAPES, type VesselMarker } from '../../domain/m
 import { SEGMENT_LEGEND, STALE_COLOUR } from '../../domain/vessels/segments';
 import { collect, pointFeature } from './shapes';
 
+/** MapLibre GL fails above 32,768 icons in a tile, and a tile repeats those near its edges. */
+const MAX_FEATURED_ICONS = 15_000;
+
 /** A stale ship is grey even on a list, whose colour then outlines her. */
 export function vesselFeature(marker: VesselMarker, listColour?: string) {
   const [vessel, lon, lat, shape, rotation, entry, name] = marker;
@@ -33,9 +36,14 @@ export function vesselData(fleet: VesselMarker[], lists: ListLayer[], selected?:
   // The server puts the most telling ships first, and the map draws the last on top.
   const others = fleet.filter(([id]) => !featured.has(id)).map(marker => vesselFeature(marker));
   const named = [...featured.values(), ...others].filter(({ properties }) => properties.name);
+  const featuredFeatures = [...featured.values()].map((feature, index) =>
+    index < MAX_FEATURED_ICONS
+      ? feature
+      : { ...feature, properties: { ...feature.properties, isCircle: true } },
+  );
   return {
     vessels: collect(others.reverse()),
-    featured: collect([...featured.values()]),
+    featured: collect(featuredFeatures),
     vesselNames: collect(named),
   };
 }

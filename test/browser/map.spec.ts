@@ -144,3 +144,18 @@ test.describe('with a map provider', () => {
     },
   );
 });
+
+test('the last vessel of a 40,000-vessel list is drawn', async ({ roadstead, open }) => {
+  const colour = '#6A1B9A';
+  const lastPosition = { lat: 30, lon: -40 };
+  const vessels = Array.from({ length: 40_000 }, (_, index) => [`v${index}`, -80, 30, 0, 0, 0]);
+  vessels.push(['v40000', lastPosition.lon, lastPosition.lat, 0, 0, 0]);
+  const lists = [{ id: 'all', name: 'All', colour, vessels, ports: [] }];
+
+  const page = await open(await roadstead.admin(), '/health');
+  await page.route('**/map/lists?*', route =>
+    route.fulfill({ json: { lists }, headers: { 'x-roadstead': '1' } }),
+  );
+  await page.goto(mapAt(lastPosition, 2.5));
+  await expectDrawn(page, lastPosition, colour);
+});

@@ -1,13 +1,17 @@
-import type { ExpressionSpecification, LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type {
+  ExpressionSpecification,
+  LayerSpecification,
+  SymbolLayerSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
 import { fonts } from '../../styles';
 import type { Inks } from '../inks';
 import { byZoom, propertyOr, textPaint } from './expressions';
 
-const markers = (
+const createMarkerLayer = (
   source: string,
   inks: Inks,
   size: ExpressionSpecification,
-): LayerSpecification => ({
+): SymbolLayerSpecification => ({
   id: source,
   type: 'symbol',
   source,
@@ -28,7 +32,7 @@ const markers = (
 });
 
 export const vesselLayers = (inks: Inks): LayerSpecification[] => [
-  markers('vessels', inks, byZoom([1, 0.5], [5, 0.7], [11, 1])),
+  createMarkerLayer('vessels', inks, byZoom([1, 0.5], [5, 0.7], [11, 1])),
   {
     id: 'vessel-names',
     type: 'symbol',
@@ -60,5 +64,20 @@ export const featuredLayers = (inks: Inks): LayerSpecification[] => [
       'circle-stroke-width': 2.5,
     },
   },
-  markers('featured', inks, byZoom([1, 0.95], [11, 1.2])),
+  {
+    id: 'featured-circles',
+    type: 'circle',
+    source: 'featured',
+    filter: ['has', 'isCircle'],
+    paint: {
+      'circle-radius': 4,
+      'circle-color': ['get', 'colour'],
+      'circle-stroke-color': propertyOr('edge', inks.markerEdge),
+      'circle-stroke-width': 1,
+    },
+  },
+  {
+    ...createMarkerLayer('featured', inks, byZoom([1, 0.95], [11, 1.2])),
+    filter: ['!', ['has', 'isCircle']],
+  },
 ];

@@ -6,7 +6,7 @@ export const runCommand = (environment: Environment, ...args: string[]) =>
   new Promise<{ failed: boolean; output: string }>(resolve =>
     execFile(
       process.execPath,
-      ['--import', 'tsx', 'server/cli.ts', ...args],
+      ['--max-semi-space-size=64', '--import', 'tsx', 'server/cli.ts', ...args],
       { env: { ...process.env, ...environment } },
       (error, stdout, stderr) => resolve({ failed: error !== null, output: stdout + stderr }),
     ),

@@ -3,7 +3,11 @@ export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
-const TWO_DIGITS = Array.from({ length: 60 }, (_, value) => String(value).padStart(2, '0'));
+const padNumber = (value: number, length = 2) => String(value).padStart(length, '0');
+const MINUTE_TEXTS = Array.from(
+  { length: DAY / MINUTE },
+  (_, minute) => `T${padNumber(Math.floor(minute / 60))}:${padNumber(minute % 60)}:`,
+);
 const dayCache = { startMs: NaN, prefix: '' };
 
 /** Equals `Date.toISOString`, and is much faster for consecutive times within one day. */
@@ -15,11 +19,8 @@ export function isoTime(epochMs: number): string {
     dayCache.startMs = startMs;
   }
   const offsetMs = wholeMs - startMs;
-  const hours = TWO_DIGITS[Math.floor(offsetMs / HOUR)];
-  const minutes = TWO_DIGITS[Math.floor(offsetMs / MINUTE) % 60];
-  const seconds = TWO_DIGITS[Math.floor(offsetMs / SECOND) % 60];
-  const milliseconds = String(offsetMs % SECOND).padStart(3, '0');
-  return `${dayCache.prefix}T${hours}:${minutes}:${seconds}.${milliseconds}Z`;
+  const seconds = `${padNumber(Math.floor(offsetMs / SECOND) % 60)}.${padNumber(offsetMs % SECOND, 3)}Z`;
+  return dayCache.prefix + MINUTE_TEXTS[Math.floor(offsetMs / MINUTE)] + seconds;
 }
 
 export const isoTimeOrNull = (epochMs: number | null): string | null =>

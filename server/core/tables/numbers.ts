@@ -28,3 +28,29 @@ export function parseNumber(text: string, mark: DecimalMark): number {
   const value = Number(digits.replace(GROUPING[mark], '').replace(',', '.'));
   return Number.isFinite(value) ? value : NaN;
 }
+
+const MAX_EXACT_LENGTH = 15;
+const POWERS_OF_TEN = Array.from({ length: MAX_EXACT_LENGTH }, (_, exponent) =>
+  Number(`1e${exponent}`),
+);
+const ZERO_CODE = '0'.charCodeAt(0);
+
+/** Fast path for text such as "-12.5". Returns undefined for other forms, and for "1.234", which is ambiguous. */
+export function parsePlainNumber(text: string): number | undefined {
+  const start = text[0] === '-' ? 1 : 0;
+  if (text.length === start || text.length > MAX_EXACT_LENGTH) return undefined;
+
+  let mantissa = 0;
+  let pointIndex = -1;
+  for (let index = start; index < text.length; index++) {
+    const digit = text.charCodeAt(index) - ZERO_CODE;
+    if (digit >= 0 && digit <= 9) mantissa = mantissa * 10 + digit;
+    else if (text[index] === '.' && pointIndex < 0 && index > start) pointIndex = index;
+    else return undefined;
+  }
+
+  const decimalCount = pointIndex < 0 ? 0 : text.length - pointIndex - 1;
+  const mayBeThousands = decimalCount === 3 && pointIndex - start <= 3 && text[start] !== '0';
+  if (mayBeThousands) return undefined;
+  return (start === 1 ? -mantissa : mantissa) / POWERS_OF_TEN[decimalCount];
+}

@@ -2,6 +2,7 @@ import { isoTime } from '../../../domain/time';
 import type { Cell } from './csv';
 import { unguard } from './formulas';
 import { cellText, type Header } from './header';
+import { parsePlainNumber } from './numbers';
 import { type Convention, DATES, DECIMALS, type Spelling } from './spelling';
 import { parseDay, parseUtcIsoTime } from './times';
 
@@ -40,7 +41,6 @@ export interface RowContext<Column extends string> extends Header<Column> {
   settled: Map<number, string>;
 }
 
-const PLAIN_NUMBER = /^-?(?![1-9]\d{0,2}\.\d{3}$)\d{1,15}(\.\d+)?$/;
 /** Text that needs no trimming, normalizing or further checks. */
 const PLAIN_TEXT = /^\w(?:[\w :.-]*\w)?$/;
 const NO_TEXT = /^([-–—]*|#?n\/a)$/i;
@@ -111,7 +111,9 @@ export class Row<Column extends string> {
   private readNumber(column: Column | number, piece: string | undefined, whole: boolean) {
     const cell = piece ?? this.cell(column);
     if (cell === '') return null;
-    if (typeof cell === 'number' || PLAIN_NUMBER.test(cell)) return Number(cell);
+    if (typeof cell === 'number') return cell;
+    const plainNumber = parsePlainNumber(cell);
+    if (plainNumber !== undefined) return plainNumber;
     const text = piece === undefined ? this.text(column) : NO_TEXT.test(piece) ? null : piece;
     const asThousands = whole ? (cell.includes('.') ? 'comma' : 'point') : undefined;
     return this.readBy(DECIMALS, column, text, 'is not a number', asThousands);

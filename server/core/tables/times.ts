@@ -11,7 +11,7 @@ const EXCEL_EPOCH = Date.UTC(1899, 11, 30);
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /i;
 const CLOCK =
   /(?:T|,? +|_)(\d\d?):(\d\d)(?::(\d\d(?:[.,]\d+)?))? ?([AP]M)? ?(?:Z|UTC|GMT)?(?:([+-])(\d\d?):?(\d\d)?)?$/i;
-const UTC_ISO_TIME = /^(\d{4})-(\d\d)-(\d\d)[T ](\d\d):(\d\d):(\d\d)Z?$/;
+const UTC_ISO_TIME = /^(\d{4}-\d\d-\d\d)[T ](\d\d):(\d\d):(\d\d)Z?$/;
 const COMPACT = /^((?:19|20)\d\d)(\d\d)(\d\d)(?:[T_ ]?(\d\d)(\d\d)(\d\d)?Z?)?$/;
 const YEAR_FIRST = /^(\d{4})[-/. ](\d\d?|[a-z]{3,9})[-/. ](\d\d?)$/i;
 const NUMERIC = /^(\d\d?)([-/]|\. ?)(\d\d?)\2(\d{4}|\d\d)$/;
@@ -62,13 +62,16 @@ function parseCount(count: number): number {
   return count > 5e11 && count < 5e12 ? Math.round(count) : NaN;
 }
 
+let lastIsoDate = { text: '', startMs: NaN };
+
 /** Fast path for the most common timestamp format. Returns undefined for any other `text`. */
 export function parseUtcIsoTime(text: string): number | undefined {
   const match = UTC_ISO_TIME.exec(text);
   if (!match) return undefined;
-  const time =
-    dayOf(match[1], match[2], match[3]) +
-    timeOfDay(Number(match[4]), Number(match[5]), Number(match[6]));
+  const [, date, hours, minutes, seconds] = match;
+  if (date !== lastIsoDate.text)
+    lastIsoDate = { text: date, startMs: parseDate(date, 'day-first') };
+  const time = lastIsoDate.startMs + timeOfDay(Number(hours), Number(minutes), Number(seconds));
   return Number.isNaN(time) ? undefined : time;
 }
 

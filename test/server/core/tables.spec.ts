@@ -6,7 +6,7 @@ import Papa from 'papaparse';
 import writeXlsxFile from 'write-excel-file/node';
 import yazl from 'yazl';
 import { readSheets, readTables } from '../../../server/core/tables';
-import { parseNumber } from '../../../server/core/tables/numbers';
+import { parseNumber, parsePlainNumber } from '../../../server/core/tables/numbers';
 import { parseTime } from '../../../server/core/tables/times';
 import { writeCsv } from '../../../server/core/tables/writeCsv';
 
@@ -193,4 +193,11 @@ test('exported text never runs as a formula, and negative numbers stay numbers',
 test('every notation for a negative number parses to the same value', () => {
   const values = ['-3.25', '−3.25', '(3.25)', '3.25-'].map(text => parseNumber(text, 'point'));
   expect(values).toEqual([-3.25, -3.25, -3.25, -3.25]);
+});
+
+test('parsePlainNumber equals Number whenever it returns a value', () => {
+  const property = fc.property(fc.stringMatching(/^-?\d{0,9}\.?\d{0,9}$/), text => {
+    expect([undefined, Number(text)]).toContain(parsePlainNumber(text));
+  });
+  fc.assert(property, { seed: 1, numRuns: 2000 });
 });

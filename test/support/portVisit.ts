@@ -6,7 +6,7 @@ import { HOUR, MINUTE } from '../../domain/time';
 const mmsi = 257_123_000;
 const SHIP = {
   mmsi,
-  imo: imoFrom(961_234),
+  imo: imoFrom(991_234),
   name: 'NORDIC GRACE',
   shipType: 70,
   loaM: 229,

@@ -62,8 +62,7 @@ const script = {
 async function openPortScreen() {
   await renderApp({ script });
   await press('Search', 'tab');
-  fireEvent.press(await screen.findByText('Ports'));
-  fireEvent.changeText(await screen.findByRole('searchbox'), 'jurong');
+  await press('Ports', 'tab');
   await press(/Jurong Island/);
 }
 

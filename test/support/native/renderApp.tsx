@@ -55,10 +55,11 @@ export async function renderApp({ script = {}, platform = {}, user = ADA } = {})
   return standIn;
 }
 
-export const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
-export const type = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+// Each query and its event share one tick, because an event on an unmounted element is dropped.
+export const press = (name, role = 'button') =>
+  waitFor(() => void fireEvent.press(screen.getByRole(role, { name })));
+export const type = (label, text) =>
+  waitFor(() => void fireEvent.changeText(screen.getByLabelText(label), text));
 
 /** Matches any request to `key`, because concurrent requests can arrive in either order. */
 export const waitForQuery = (key, expectedQuery) =>

@@ -34,6 +34,10 @@ export const lockFleet = (tx: Transaction) =>
   tx.query(`SET LOCAL idle_in_transaction_session_timeout = '60s';
             SELECT pg_advisory_xact_lock(hashtext('fleet'))`);
 
+/** Resolves once the transaction that holds the fleet's write lock, if any, has ended. */
+export const waitForFleetWriter = (db: Db) =>
+  db.query(`SELECT pg_advisory_xact_lock_shared(hashtext('fleet'))`);
+
 export const selectHead = (db: Db) =>
   row<Head>(db, 'SELECT revision, batch_id AS "batchId", heard_at AS "heardAt" FROM fleet_head');
 

@@ -2,6 +2,7 @@ import { SECOND } from '../../../domain/time';
 import { HISTORY_IMPORTED } from '../history/signals';
 import type { Services } from '../services';
 import type { LiveVessel } from '../tracking/liveVessel';
+import { waitForFleetWriter } from '../tracking/queries';
 import type { DestinationIndex } from './destinationIndex';
 import type { Habits } from './habits';
 import { recentPorts } from './queries';
@@ -33,14 +34,14 @@ export function learnHabits(
     const changed = batch.filter(vessel => stampOf(vessel) !== learnedAt.get(vessel.key));
     if (changed.length === 0) return;
 
-    const keys = changed.map(({ key }) => key);
-    for (const { key, locodes } of await recentPorts(db, keys)) {
+    const stampsByKey = new Map(changed.map(vessel => [vessel.key, stampOf(vessel)]));
+    // The in-memory state can be ahead of `port_calls` until the tracker commits.
+    await waitForFleetWriter(db);
+    for (const { key, locodes } of await recentPorts(db, [...stampsByKey.keys()])) {
       const vessel = fleet.byKey(key);
       if (!vessel) continue;
-      // The tracker knows of her newest visit a moment before the database does.
-      const newest = vessel.call?.locode ?? vessel.call?.lastLocode ?? [];
-      habits.learn(vessel, locodes.reverse().concat(newest));
-      learnedAt.set(key, stampOf(vessel));
+      habits.learn(vessel, locodes.reverse());
+      learnedAt.set(key, stampsByKey.get(key));
     }
   }
 

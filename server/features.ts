@@ -32,6 +32,8 @@ import { supportFeature } from './team/support/routes';
 import { tasksFeature } from './team/tasks/routes';
 
 const INDEPENDENT: ((services: Services) => Feature | Promise<Feature>)[] = [
+  // Express tries routes in order, and clients poll the map.
+  mapFeature,
   healthFeature,
   basemapFeature,
   vesselsFeature,
@@ -42,7 +44,6 @@ const INDEPENDENT: ((services: Services) => Feature | Promise<Feature>)[] = [
   layersFeature,
   bunkersFeature,
   sourcesFeature,
-  mapFeature,
   mediaFeature,
   notesFeature,
   recordsFeature,

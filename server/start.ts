@@ -1,6 +1,6 @@
 import type { RequestHandler } from 'express';
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { Registry } from 'prom-client';
 import { HOUR, SECOND } from '../domain/time';
@@ -10,6 +10,7 @@ import { mountApi } from './core/http/api';
 import { createApp } from './core/http/app';
 import { openApiRoute } from './core/http/openApi';
 import type { Route } from './core/http/route';
+import { createHttpServer } from './core/http/server';
 import { runJobs } from './core/jobs';
 import { migrate } from './core/migrate';
 import { openRooms } from './core/rooms';
@@ -23,6 +24,7 @@ import { openRouter, type SeaRouter } from './maritime/routing/router';
 import type { Services } from './maritime/services';
 import { openFleet } from './maritime/tracking/fleet';
 import { VesselIndex } from './maritime/vessels/vesselIndex';
+import { createCachedGate } from './team/accounts/sessionCache';
 import { ACCESS_CHANGED, createGate } from './team/accounts/sessions';
 import { filterByFields } from './team/fields/filter';
 
@@ -53,7 +55,7 @@ async function listen(http: Server, { HOST, PORT }: Settings): Promise<string> {
 }
 
 export async function start(parts: Parts): Promise<RunningServer> {
-  const { webApp, http = createServer(), router, ...given } = parts;
+  const { webApp, http: givenHttp, router, ...given } = parts;
   const { settings, db, log, now } = given;
   await migrate(db, log);
 
@@ -62,12 +64,17 @@ export async function start(parts: Parts): Promise<RunningServer> {
   const rooms = openRooms(db, gate, log);
   signals.on(ACCESS_CHANGED, rooms.review);
   const core: Core = { ...given, rooms, signals, metrics: new Registry() };
-  const fleet = await openFleet(core);
+  const [fleet, seaRouter, ports, layers] = await Promise.all([
+    openFleet(core),
+    router ?? openRouter(settings.CACHE_DIR, log),
+    openPorts(core),
+    openLayers(core),
+  ]);
   const services: Services = {
     ...core,
-    router: router ?? (await openRouter(settings.CACHE_DIR, log)),
-    ports: await openPorts(core),
-    layers: await openLayers(core),
+    router: seaRouter,
+    ports,
+    layers,
     fleet,
     vesselIndex: new VesselIndex(fleet),
     teamFilter: filterByFields(db),
@@ -76,8 +83,11 @@ export async function start(parts: Parts): Promise<RunningServer> {
   const features = await createFeatures(services);
   const routes = features.flatMap(feature => feature.routes);
   routes.push(openApiRoute([...routes], settings.PUBLIC_URL));
-  const api = mountApi(core, routes, createAuthoriser(gate, settings.OPERATOR_TOKEN));
-  http.on('request', createApp(core, api, webApp));
+  const cachedGate = createCachedGate(gate, core);
+  const api = mountApi(core, routes, createAuthoriser(gate, cachedGate, settings.OPERATOR_TOKEN));
+  const app = createApp(core, api, webApp);
+  const http = givenHttp ?? createHttpServer(app);
+  http.on('request', app);
   rooms.attach(http);
   for (const feature of features) await feature.start?.();
   const address = await listen(http, settings);

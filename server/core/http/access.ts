@@ -30,6 +30,12 @@ export interface Callers {
 }
 export type Access = keyof Callers;
 
+export interface AccessRule<Needs extends Access = Access> {
+  access: Needs;
+  /** Skips the session query while the session is cached. Only for polled routes without team data. */
+  cachesSession?: Needs extends 'user' ? true : never;
+}
+
 export const sha256 = (text: string): Buffer => createHash('sha256').update(text).digest();
 
 const bearerToken = (request: Request) =>
@@ -43,13 +49,16 @@ function checkOperator(token: string | undefined, expected: string | undefined):
   }
 }
 
-export function createAuthoriser(gate: Gate, operatorToken: string | undefined) {
-  return async (request: Request, access: Access): Promise<Callers[Access]> => {
+export function createAuthoriser(gate: Gate, cachedGate: Gate, operatorToken: string | undefined) {
+  return async (
+    request: Request,
+    { access, cachesSession }: AccessRule,
+  ): Promise<Callers[Access]> => {
     if (access === 'public') return undefined;
     const token = bearerToken(request);
     if (access === 'operator') return checkOperator(token, operatorToken);
 
-    const identity = token ? await gate(token) : undefined;
+    const identity = token ? await (cachesSession ? cachedGate : gate)(token) : undefined;
     if (!identity) throw signedOut();
     const teamId = String(request.params.teamId ?? request.get('x-team-id') ?? '').toLowerCase();
     if (access === 'user' || (access === 'viewer' && !teamId)) return identity;

@@ -37,7 +37,7 @@ export function mountApi(core: Core, routes: Route[], authorise: Authoriser): Ro
       const stopTimer = latency.startTimer({ route: `${route.method} ${route.path}` });
       response.on('finish', () => stopTimer({ status: response.statusCode }));
       response.set('Cache-Control', 'no-store');
-      response.locals.caller = await authorise(request, route.access);
+      response.locals.caller = await authorise(request, route);
       next();
     };
     const readBody = route.body ? [express.json({ limit: `${route.bodyLimitMb ?? 1}mb` })] : [];

@@ -1,14 +1,13 @@
 import type { Request, Response } from 'express';
 import type * as z from 'zod';
 import { invalid } from '../errors';
-import type { Access, Callers } from './access';
+import type { Access, AccessRule, Callers } from './access';
 
 export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
 /** A route's description drives its checks, the OpenAPI document and the access test. */
-interface Description<Needs extends Access, Params, Query, Body, Answer> {
+interface Description<Needs extends Access, Params, Query, Body, Answer> extends AccessRule<Needs> {
   summary: string;
-  access: Needs;
   params?: z.ZodType<Params>;
   query?: z.ZodType<Query>;
   body?: z.ZodType<Body>;

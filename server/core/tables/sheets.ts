@@ -1,5 +1,4 @@
 import { buffer } from 'node:stream/consumers';
-import readXlsxFile from 'read-excel-file/node';
 import { isoTime, SECOND } from '../../../domain/time';
 import { type Cell, type RawRow, readCsv } from './csv';
 import { openParts, type Part, type Source, unreadable } from './parts';
@@ -31,6 +30,8 @@ function workbookCell(value: unknown): Cell {
 }
 
 async function readWorkbook(part: Part): Promise<Sheet[]> {
+  // Loaded on first use, to shorten the server's start.
+  const { default: readXlsxFile } = await import('read-excel-file/node');
   try {
     const sheets = await readXlsxFile(await buffer(part.read()));
     return sheets.map(({ sheet, data }) => {

@@ -54,10 +54,8 @@ function sortStays(
     : sortShips(stays, values, usual[view], 'desc');
 }
 
-const describeStay = ({ ports, now }: Services, { vessel, call }: Stay): TrafficRow => ({
-  ...describeCall(ports, vessel, call),
-  vessel: describeVessel(vessel, now()),
-});
+const describeStay = ({ ports, now }: Services, { vessel, call }: Stay): TrafficRow =>
+  Object.assign(describeCall(ports, vessel, call), { vessel: describeVessel(vessel, now()) });
 
 export async function readTraffic(
   services: Services,

@@ -1,18 +1,21 @@
 import type { LatLon } from '../../../domain/geo';
 import { xOfLon, yOfLat } from '../../../domain/map/mercator';
 import type { Cover } from '../../../domain/map/viewport';
+import { ensureCapacity } from '../../core/typedArrays';
 
 /** Positions are whole numbers of this many bits, so a square at any level is a shift away. */
 const BITS = 30;
 const SIDE = 2 ** BITS;
 const BUCKET_LEVEL = 8;
 export const MAX_DEPTH = 7;
+const MAX_CELLS = 4 ** MAX_DEPTH;
 
-/** The best point so far in each cell of the square that is being thinned. */
-const best = new Int32Array(4 ** MAX_DEPTH).fill(-1);
+// Working arrays of `thin`.
+const bestOffsets = new Int32Array(MAX_CELLS).fill(-1);
+const occupiedCells = new Float64Array(MAX_CELLS);
 
-const gridX = (lon: number) => (xOfLon(lon) * SIDE) & (SIDE - 1);
-const gridY = (lat: number) => (yOfLat(lat) * SIDE) | 0;
+const getGridX = (lon: number) => (xOfLon(lon) * SIDE) & (SIDE - 1);
+const getGridY = (lat: number) => (yOfLat(lat) * SIDE) | 0;
 const getBucket = (x: number, y: number) =>
   ((y >> (BITS - BUCKET_LEVEL)) << BUCKET_LEVEL) | (x >> (BITS - BUCKET_LEVEL));
 
@@ -29,60 +32,85 @@ export const squaresOf = ({ level, column, row, columns, rows }: Cover): Square[
     row: row + Math.floor(index / columns),
   }));
 
-export function covers(
-  { level, column, row, columns, rows }: Cover,
-  { lat, lon }: LatLon,
-): boolean {
-  const across = ((gridX(lon) >> (BITS - level)) - column) & ((1 << level) - 1);
-  if (across >= columns) return false;
-  const down = (gridY(lat) >> (BITS - level)) - row;
-  return down >= 0 && down < rows;
+function coversPoint({ level, column, row, columns, rows }: Cover, x: number, y: number): boolean {
+  const columnOffset = ((x >> (BITS - level)) - column) & ((1 << level) - 1);
+  const rowOffset = (y >> (BITS - level)) - row;
+  return columnOffset < columns && rowOffset >= 0 && rowOffset < rows;
 }
 
-/** Points sorted into buckets by counting, which is quick enough to do anew every second. */
+export const isPositionCovered = ({ lat, lon }: LatLon, cover: Cover): boolean =>
+  coversPoint(cover, getGridX(lon), getGridY(lat));
+
+class PointColumns {
+  xs = new Int32Array(0);
+  ys = new Int32Array(0);
+  ranks = new Float64Array(0);
+
+  reserve(length: number): void {
+    if (length <= this.xs.length) return;
+    this.xs = ensureCapacity(this.xs, length);
+    this.ys = ensureCapacity(this.ys, length);
+    this.ranks = ensureCapacity(this.ranks, length);
+  }
+}
+
+/** Ranked points, counting-sorted into buckets. It reuses its arrays, so it can be rebuilt often. */
 export class PointGrid {
-  // These four arrays are in bucket order, so that `thin` reads them sequentially.
-  private readonly pointIndexes: Int32Array;
-  private readonly xs: Int32Array;
-  private readonly ys: Int32Array;
-  private readonly ranks: Float64Array;
+  private readonly points = new PointColumns();
+  // In bucket order, so that `thin` reads sequentially.
+  private readonly sortedPoints = new PointColumns();
+  private sortedIndexes = new Int32Array(0);
   private readonly bucketOffsets = new Int32Array(4 ** BUCKET_LEVEL + 1);
 
-  /** Where points crowd, the one with the lowest rank is kept. */
-  constructor(points: readonly LatLon[], ranks: ArrayLike<number>) {
-    const count = points.length;
-    const { bucketOffsets } = this;
-    const xs = new Int32Array(count);
-    const ys = new Int32Array(count);
-    for (let index = 0; index < count; index++) {
-      xs[index] = gridX(points[index].lon);
-      ys[index] = gridY(points[index].lat);
-      bucketOffsets[getBucket(xs[index], ys[index])]++;
-    }
+  static from<Point extends LatLon>(points: readonly Point[], getRank: (point: Point) => number) {
+    const grid = new PointGrid();
+    points.forEach((point, index) => grid.setPoint(index, point, getRank(point)));
+    grid.rebuild(Int32Array.from(points.keys()));
+    return grid;
+  }
+
+  /** `rank` is an integer from 0 to 2^39. Where points crowd, the lowest rank is kept. */
+  setPoint(index: number, { lat, lon }: LatLon, rank: number): void {
+    const { points } = this;
+    points.reserve(index + 1);
+    points.xs[index] = getGridX(lon);
+    points.ys[index] = getGridY(lat);
+    points.ranks[index] = rank;
+  }
+
+  /** Makes these points, as last set, the ones that `thin` chooses from. */
+  rebuild(indexes: Int32Array): void {
+    const { bucketOffsets, sortedPoints } = this;
+    const { xs, ys, ranks } = this.points;
+    bucketOffsets.fill(0);
+    for (const index of indexes) bucketOffsets[getBucket(xs[index], ys[index])]++;
     for (let bucket = 1; bucket < bucketOffsets.length; bucket++) {
       bucketOffsets[bucket] += bucketOffsets[bucket - 1];
     }
 
-    this.pointIndexes = new Int32Array(count);
-    this.xs = new Int32Array(count);
-    this.ys = new Int32Array(count);
-    this.ranks = new Float64Array(count);
-    for (let index = 0; index < count; index++) {
+    sortedPoints.reserve(indexes.length);
+    this.sortedIndexes = ensureCapacity(this.sortedIndexes, indexes.length);
+    for (const index of indexes) {
       const offset = --bucketOffsets[getBucket(xs[index], ys[index])];
-      this.pointIndexes[offset] = index;
-      this.xs[offset] = xs[index];
-      this.ys[offset] = ys[index];
-      this.ranks[offset] = ranks[index];
+      this.sortedIndexes[offset] = index;
+      sortedPoints.xs[offset] = xs[index];
+      sortedPoints.ys[offset] = ys[index];
+      sortedPoints.ranks[offset] = ranks[index];
     }
+  }
+
+  isCovered(index: number, cover: Cover): boolean {
+    return coversPoint(cover, this.points.xs[index], this.points.ys[index]);
   }
 
   /** The best point in each of a square's cells, 2^depth to a side. The best of them come first. */
   thin({ level, column, row }: Square, depth: number): number[] {
-    const { xs, ys, pointIndexes, bucketOffsets, ranks } = this;
+    const { sortedIndexes, bucketOffsets } = this;
+    const { xs, ys, ranks } = this.sortedPoints;
     const span = 2 ** (BUCKET_LEVEL - level);
     const [left, top, width] = [Math.floor(column * span), Math.floor(row * span), Math.ceil(span)];
     const shift = BITS - level - depth;
-    const occupiedCells: number[] = [];
+    let cellCount = 0;
 
     for (let bucketRow = top; bucketRow < top + width; bucketRow++) {
       const firstBucket = (bucketRow << BUCKET_LEVEL) + left;
@@ -92,12 +120,24 @@ export class PointGrid {
         const y = (ys[offset] >> shift) - (row << depth);
         if ((x | y) >> depth !== 0) continue;
         const cell = (y << depth) | x;
-        if (best[cell] < 0) occupiedCells.push(cell);
-        if (best[cell] < 0 || ranks[offset] < ranks[best[cell]]) best[cell] = offset;
+        const bestOffset = bestOffsets[cell];
+        if (bestOffset < 0) occupiedCells[cellCount++] = cell;
+        if (bestOffset < 0 || ranks[offset] < ranks[bestOffset]) bestOffsets[cell] = offset;
       }
     }
-    const offsets = occupiedCells.map(cell => best[cell]);
-    for (const cell of occupiedCells) best[cell] = -1;
-    return offsets.sort((a, b) => ranks[a] - ranks[b]).map(offset => pointIndexes[offset]);
+
+    // Rank and cell share one number, because a sort without a comparator is several times faster.
+    const sortKeys = occupiedCells.subarray(0, cellCount);
+    for (let index = 0; index < cellCount; index++) {
+      sortKeys[index] += ranks[bestOffsets[sortKeys[index]]] * MAX_CELLS;
+    }
+    sortKeys.sort();
+    const indexes: number[] = [];
+    for (let index = 0; index < cellCount; index++) {
+      const cell = sortKeys[index] & (MAX_CELLS - 1);
+      indexes.push(sortedIndexes[bestOffsets[cell]]);
+      bestOffsets[cell] = -1;
+    }
+    return indexes;
   }
 }

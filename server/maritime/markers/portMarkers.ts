@@ -37,7 +37,7 @@ export function createPortMarkers(directory: PortDirectory) {
 
   return (cover: Cover): PortMarkers => {
     const all = directory.all();
-    const grid = grids.get(all) ?? new PointGrid(all, all.map(firstLevelOf));
+    const grid = grids.get(all) ?? PointGrid.from(all, firstLevelOf);
     grids.set(all, grid);
     const ports = squaresOf(cover)
       .flatMap(square => grid.thin(square, CELL_DEPTH).map(point => all[point]))

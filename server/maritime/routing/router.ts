@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 import type { LatLon } from '../../../domain/geo';
-import { misfitOf, type ShipSize } from '../../../domain/routes/limits';
+import { fitsPassage, type ShipSize } from '../../../domain/routes/limits';
 import { CLOSED_BY_DEFAULT, PASSAGE_IDS, type PassageId } from '../../../domain/routes/passages';
 import type { Log } from '../../core/log';
 import { type Alternatives, findAlternatives } from './alternatives';
@@ -42,7 +42,7 @@ function createRouter(graph: SeaGraph): SeaRouter {
 
   return {
     route(from, to, { ship = {}, ...choices } = {}) {
-      const tooSmall = passageSetOf(PASSAGE_IDS.filter(passage => misfitOf(passage, ship)));
+      const tooSmall = passageSetOf(PASSAGE_IDS.filter(passage => !fitsPassage(passage, ship)));
       const closed = closedBy(choices) | tooSmall;
       return pilot(approaches.to(from), approaches.to(to), { closed });
     },

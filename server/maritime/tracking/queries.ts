@@ -56,12 +56,30 @@ export const markBatch = (tx: Transaction, batchId: string, heardAt: number | nu
 export const expectReports = (db: Db, now: number) =>
   db.query('UPDATE fleet_head SET heard_at = $1 WHERE heard_at IS NULL', [isoTime(now)]);
 
-export const selectVesselsAfter = (db: Db, revision: number, key: number, limit: number) =>
-  rows<VesselRow>(
+type VesselCursor = Pick<VesselRow, 'revision' | 'key'>;
+
+export interface VesselPage {
+  /** An array of `VesselRow`. One text parses much faster than a field at a time. */
+  json: string;
+  next: VesselCursor | undefined;
+}
+
+export async function selectVesselPage(
+  db: Db,
+  after: VesselCursor,
+  limit: number,
+): Promise<VesselPage> {
+  const { json, rowCount, last } = await row<{ json: string; rowCount: number; last: string[] }>(
     db,
-    `SELECT ${VESSEL} FROM vessels WHERE (revision, key) > ($1, $2) ORDER BY revision, key LIMIT $3`,
-    [revision, key, limit],
+    `SELECT coalesce(json_agg(page ORDER BY revision, key)::text, '[]') AS json, count(*) AS "rowCount",
+       max(ARRAY[revision, key]) AS last
+     FROM (SELECT ${VESSEL} FROM vessels WHERE (revision, key) > ($1, $2)
+           ORDER BY revision, key LIMIT $3) page`,
+    [after.revision, after.key, limit],
   );
+  const next = rowCount === limit ? { revision: Number(last[0]), key: Number(last[1]) } : undefined;
+  return { json, next };
+}
 
 export const selectVessels = (db: Db, keys: number[]) =>
   rows<VesselRow>(db, `SELECT ${VESSEL} FROM vessels WHERE key = ANY($1)`, [keys]);

@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Db, Transaction } from '../../core/database';
 import { readRecords, RECORD_BYTES, RecordWriter } from '../history/records';
 import { FleetChanges } from './changes';
@@ -11,8 +12,9 @@ import {
   selectHead,
   selectMovesAfter,
   selectVessels,
-  selectVesselsAfter,
+  selectVesselPage,
   upsertVessels,
+  type VesselPage,
   type VesselRow,
 } from './queries';
 import { Roster } from './roster';
@@ -21,7 +23,7 @@ import { NOTHING_BROADCAST, resetFix, setBroadcast, type TrackedVessel } from '.
 /** The signal that the stored fleet has changed, or that reports wait in the inbox. */
 export const FLEET_CHANGED = 'fleet';
 
-const VESSELS_PER_PAGE = 10_000;
+const VESSELS_PER_PAGE = 2000;
 const MOVES_PER_PAGE = 200;
 const SPARE_KEYS = 1000;
 /** What reading a row of moves costs, counted in records. */
@@ -107,11 +109,17 @@ export class FleetStore {
   }
 
   private async followVessels(db: Db): Promise<void> {
-    let after = { revision: this.revision + 1, key: 0 };
-    for (let isFull = true; isFull;) {
-      const page = await selectVesselsAfter(db, after.revision, after.key, VESSELS_PER_PAGE);
-      for (const stored of page) this.apply((after = stored));
-      isFull = page.length === VESSELS_PER_PAGE;
+    const first = { revision: this.revision + 1, key: 0 };
+    let page: VesselPage | undefined = await selectVesselPage(db, first, VESSELS_PER_PAGE);
+    while (page) {
+      // PostgreSQL builds the next page while this one is applied.
+      const nextPage: Promise<VesselPage> | undefined =
+        page.next && selectVesselPage(db, page.next, VESSELS_PER_PAGE);
+      // Both must have settled before a failure lets another call begin.
+      const applied = this.applyPage(page);
+      await Promise.allSettled([applied, nextPage]);
+      await applied;
+      page = await nextPage;
     }
   }
 
@@ -141,6 +149,13 @@ export class FleetStore {
       if (neverStored) this.roster.remove(neverStored);
     }
     this.doubtful.clear();
+  }
+
+  private async applyPage({ json }: VesselPage): Promise<void> {
+    // Lets the pool send the pending query first.
+    await yieldToEventLoop();
+    const rows: VesselRow[] = JSON.parse(json);
+    for (const stored of rows) this.apply(stored);
   }
 
   private apply(stored: VesselRow): void {

@@ -4,7 +4,8 @@ import { notFound } from '../../core/errors';
 import type { Fleet } from '../tracking/fleet';
 import type { Fix, LiveVessel } from '../tracking/liveVessel';
 
-export const isStale = (fix: Fix, now: number): boolean => now - fix.at > STALE_AFTER_MS;
+export const isStale = (fix: Pick<Fix, 'at'>, now: number): boolean =>
+  now - fix.at > STALE_AFTER_MS;
 
 export function requireVessel(fleet: Fleet, reference: string | number): LiveVessel {
   const vessel = fleet.find(reference);
@@ -29,7 +30,26 @@ function describePosition(vessel: LiveVessel, fix: Fix, now: number): Position {
   };
 }
 
+// Written out in full, which is several times faster than spreading `particulars`.
 export function describeVessel(vessel: LiveVessel, now: number): Vessel {
   const { id, imo, mmsi, particulars, fix } = vessel;
-  return { id, imo, mmsi, ...particulars, position: fix && describePosition(vessel, fix, now) };
+  return {
+    id,
+    imo,
+    mmsi,
+    name: particulars.name,
+    callSign: particulars.callSign,
+    flag: particulars.flag,
+    segment: particulars.segment,
+    subSegment: particulars.subSegment,
+    subSegmentEstimated: particulars.subSegmentEstimated,
+    loaM: particulars.loaM,
+    beamM: particulars.beamM,
+    draftM: particulars.draftM,
+    draftBasis: particulars.draftBasis,
+    yearBuilt: particulars.yearBuilt,
+    dwt: particulars.dwt,
+    gt: particulars.gt,
+    position: fix && describePosition(vessel, fix, now),
+  };
 }

@@ -21,6 +21,7 @@ function judge(criteria: Criterion[], slot: number): number {
 }
 
 export function applyCriteria(criteria: Criterion[], among: number[]) {
+  if (criteria.length === 0) return { slots: among, hidden: { count: 0, unknown: [] } };
   const slots: number[] = [];
   let count = 0;
   let lacked = 0;

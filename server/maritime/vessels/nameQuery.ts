@@ -1,5 +1,5 @@
 import { closeUp } from './names';
-import { type Signature, signatureOf } from './signatures';
+import { createQuerySignature, type Signature } from './signatures';
 
 /** How well a name answers a query. Lower is better. */
 export const MATCH = { exact: 0, start: 1, word: 2, within: 3, typo: 4, typoInPart: 5, none: 6 };
@@ -30,7 +30,7 @@ export class NameQuery {
     const words = folded.split(' ');
     this.letters = closeUp(folded);
     this.isLoose = this.letters.length >= SHORTEST_LOOSE_QUERY;
-    this.signature = signatureOf(words, this.isLoose ? [] : [folded]);
+    this.signature = createQuerySignature(words, !this.isLoose);
     const anySpacing = [...this.letters].join(' ?');
     this.patterns = {
       exact: new RegExp(`^${anySpacing}$`),

@@ -1,7 +1,6 @@
 import { foldName } from '../../../domain/text';
 import { MATCH, NameQuery } from './nameQuery';
 import { withoutShipPrefix } from './names';
-import { plausibleSlots } from './signatures';
 import type { VesselIndex } from './vesselIndex';
 
 export interface Ranked {
@@ -17,19 +16,25 @@ const PLENTY = 50;
 function gather(found: Ranked, index: VesselIndex, query: NameQuery, worst: number): number {
   const withTypo = worst >= MATCH.typo;
   let best = MATCH.none;
-  for (const slot of plausibleSlots(index.signatures, query.signature, withTypo)) {
-    const names = index.names[slot];
-    for (let at = 0; at < names.length; at++) {
-      const match = withTypo
-        ? query.matchWithTypo(names[at], worst === MATCH.typoInPart)
-        : query.match(names[at]);
-      if (match > worst) continue;
-      best = Math.min(best, match);
-      // A present name comes before a former one that matches as well.
-      const rank = 2 * match + (at === 0 ? 1 : 2);
-      if (found.ranks[slot] === 0) found.slots.push(slot);
-      found.ranks[slot] = Math.min(rank, found.ranks[slot] || rank);
-    }
+
+  function matchName(slot: number, name: string, isShown: boolean): void {
+    const match = withTypo
+      ? query.matchWithTypo(name, worst === MATCH.typoInPart)
+      : query.match(name);
+    if (match > worst) return;
+    best = Math.min(best, match);
+    // A present name comes before a former one that matches as well.
+    const rank = 2 * match + (isShown ? 1 : 2);
+    if (found.ranks[slot] === 0) found.slots.push(slot);
+    found.ranks[slot] = Math.min(rank, found.ranks[slot] || rank);
+  }
+
+  const candidates = withTypo
+    ? index.signatures.findTypoCandidates(query.signature)
+    : index.signatures.findCandidates(query.signature);
+  for (const slot of candidates) {
+    matchName(slot, index.names[slot], true);
+    for (const name of index.otherNames[slot]) matchName(slot, name, false);
   }
   return best;
 }

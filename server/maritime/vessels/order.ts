@@ -51,20 +51,30 @@ export function inOrder(index: VesselIndex, selection: Selection, wanted: Wanted
   const byName = wanted.sort === 'name' ? sign : 1;
   const order = (a: Standing, b: Standing) => a.value - b.value || byName * compareNames(a, b);
 
+  const { slots } = selection;
+  const nameKeys = index.columns.name;
+  const minValue = after?.value ?? -Infinity;
   let first: Placed[] = [];
   let last: Standing | undefined;
-  for (const slot of selection.slots) {
+  // Copies of `last`'s fields, which rule out most slots without a memory access.
+  let maxValue = Infinity;
+  let maxNameKey = Infinity;
+  for (let count = 0; count < slots.length; count++) {
+    // Values such as the IMO number tend to rise with the slot, so the best end is read first.
+    const slot = slots[sign > 0 ? count : slots.length - 1 - count];
     const value = unknownLast(sign * values[slot]);
-    if ((last && value > last.value) || (after && value < after.value)) continue;
-    const nameKey = unknownLast(index.columns.name[slot]);
-    if (last && value === last.value && nameKey > last.nameKey) continue;
+    if (value > maxValue || value < minValue) continue;
+    const nameKey = unknownLast(nameKeys[slot]);
+    if (value === maxValue && nameKey > maxNameKey) continue;
 
     const vessel = index.vessels[slot];
-    const placed = { value, nameKey, name: index.names[slot][0] ?? '', key: vessel.key, vessel };
+    const placed = { value, nameKey, name: index.names[slot], key: vessel.key, vessel };
     if ((after && order(placed, after) <= 0) || (last && order(placed, last) > 0)) continue;
     if (first.push(placed) >= 2 * limit) {
       first = first.sort(order).slice(0, limit);
       last = first[limit - 1];
+      maxValue = last.value;
+      maxNameKey = last.nameKey;
     }
   }
   return first.sort(order).slice(0, limit);

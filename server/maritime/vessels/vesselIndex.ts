@@ -4,7 +4,7 @@ import type { LoadCondition } from '../../../domain/voyage/state';
 import type { Fleet } from '../tracking/fleet';
 import type { LiveVessel } from '../tracking/liveVessel';
 import { loadConditionOf } from '../voyage/load';
-import { SIGNATURE_LENGTH, signatureOfNames } from './signatures';
+import { SignatureTable } from './signatures';
 
 const ALPHABET = ' 0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 const KEY_LETTERS = 10;
@@ -31,6 +31,14 @@ function getCategoryKey(text: string | null): number {
     categoryKeys.set(text, key);
   }
   return key;
+}
+
+const NO_NAMES: readonly string[] = [];
+
+/** The shown name comes first. */
+function getFoldedNames({ particulars, name, formerNames }: LiveVessel): string[] {
+  const names = [particulars.name, name, ...formerNames].filter(known => known !== null);
+  return names.filter((known, index) => names.indexOf(known) === index).map(foldName);
 }
 
 const CATEGORY_COLUMNS = ['flag', 'segment', 'subSegment'] as const;
@@ -61,10 +69,11 @@ export class VesselIndex {
   /** Whether a register names her type more closely than AIS can. */
   readonly typeIsRegistered: boolean[] = [];
   readonly loadConditions: LoadCondition[] = [];
-  /** Folded: the name that is shown, and then any others that she has or had. */
-  readonly names: string[][] = [];
-  /** The signature of each slot's names, one after another. */
-  readonly signatures: number[] = [];
+  /** The folded name that is shown, or '' for none. */
+  readonly names: string[] = [];
+  /** Any other folded names that she has or had. */
+  readonly otherNames: (readonly string[])[] = [];
+  readonly signatures = new SignatureTable();
   private readonly slots = new Map<string, number>();
 
   constructor(fleet: Pick<Fleet, 'all' | 'onParticulars' | 'onSaved' | 'onRemoved'>) {
@@ -94,8 +103,7 @@ export class VesselIndex {
     this.loadConditions[slot] = loadConditionOf(vessel);
     this.typeIsRegistered[slot] = vessel.register?.subSegment !== undefined;
 
-    const known = new Set([particulars.name, vessel.name, ...vessel.formerNames]);
-    this.enterNames(slot, [...known].filter(name => name !== null).map(foldName));
+    this.enterNames(slot, getFoldedNames(vessel));
   }
 
   private updateLoadCondition(vessel: LiveVessel) {
@@ -112,9 +120,8 @@ export class VesselIndex {
   }
 
   private enterNames(slot: number, names: string[]) {
-    this.names[slot] = names;
-    signatureOfNames(names).forEach(
-      (bits, at) => (this.signatures[slot * SIGNATURE_LENGTH + at] = bits),
-    );
+    this.names[slot] = names.at(0) ?? '';
+    this.otherNames[slot] = names.length > 1 ? names.slice(1) : NO_NAMES;
+    this.signatures.setNames(slot, names);
   }
 }

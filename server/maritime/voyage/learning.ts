@@ -53,9 +53,8 @@ export function learnHabits(
   }
 
   return {
-    async start() {
+    start() {
       timer = setInterval(processBatchUnlessBusy, TICK_INTERVAL_MS);
-      await processBatchUnlessBusy();
     },
     async stop() {
       clearInterval(timer);

@@ -1,61 +1,71 @@
 import { LRUCache } from 'lru-cache';
 import type { List } from '../../../domain/lists';
-import type { ListLayer, VesselMarker } from '../../../domain/map/vesselMarkers';
+import type { ListLayer } from '../../../domain/map/vesselMarkers';
 import type { Cover } from '../../../domain/map/viewport';
-import { markerOf } from '../../maritime/markers/fleetSnapshot';
-import { covers } from '../../maritime/markers/pointGrid';
+import { JsonWriter } from '../../core/jsonWriter';
+import type { FleetSnapshot } from '../../maritime/markers/fleetSnapshot';
+import { isPositionCovered } from '../../maritime/markers/pointGrid';
 import { portMarker } from '../../maritime/markers/portMarkers';
-import { shareAnswers } from '../../maritime/markers/sharedAnswers';
+import { ResponseCache } from '../../maritime/markers/responseCache';
 import type { Services } from '../../maritime/services';
-import type { LiveVessel } from '../../maritime/tracking/liveVessel';
 import { LIST_CHANGED } from '../lists/lists';
 import { listsOnMap } from '../lists/queries';
 
 /** Gives the gzipped ListMarkers of a team in a viewport. Lists are never thinned. */
-export function createListMarkers({ db, fleet, ports, signals, now }: Services) {
-  const load = (teamId: string) => ({ lists: listsOnMap(db, teamId), share: shareAnswers() });
-  const teams = new LRUCache<string, ReturnType<typeof load>>({ max: 1000, memoMethod: load });
+export function createListMarkers(services: Services, snapshot: FleetSnapshot) {
+  const { db, fleet, vesselIndex, ports, signals, now } = services;
+  const writer = new JsonWriter();
+  const teams = new LRUCache({
+    max: 1000,
+    memoMethod: (teamId: string) => ({
+      lists: listsOnMap(db, teamId),
+      responses: new ResponseCache(),
+    }),
+  });
   signals.on(LIST_CHANGED, detail => {
     if (detail === undefined) teams.clear();
     else teams.delete(detail.split(' ')[0]);
   });
 
-  // Finding thousands of vessels costs more than placing them, so it is done once for each list.
-  let found = new WeakMap<string[], LiveVessel[]>();
-  fleet.onRemoved(() => (found = new WeakMap()));
+  // Resolving thousands of ids costs more than serializing them, so it is done once for each list.
+  let slotsByIds = new WeakMap<string[], number[]>();
+  fleet.onRemoved(() => (slotsByIds = new WeakMap()));
 
-  function vesselsOf(ids: string[]): LiveVessel[] {
-    const vessels = found.get(ids) ?? ids.flatMap(id => fleet.find(id) ?? []);
-    if (vessels.length === ids.length) found.set(ids, vessels);
-    return vessels;
+  function getSlots(ids: string[]): number[] {
+    const slots =
+      slotsByIds.get(ids) ?? ids.flatMap(id => vesselIndex.slotOf(fleet.find(id)?.id ?? '') ?? []);
+    if (slots.length === ids.length) slotsByIds.set(ids, slots);
+    return slots;
   }
 
-  function vesselMarkers(ids: string[], cover: Cover): VesselMarker[] {
-    const markers: VesselMarker[] = [];
-    const at = now();
-    for (const vessel of vesselsOf(ids)) {
-      const { fix } = vessel;
-      if (fix && covers(cover, fix)) markers.push(markerOf(vessel, fix, cover.level, at));
-    }
-    return markers;
-  }
-
-  const portMarkers = (locodes: string[], cover: Cover) =>
+  const getPortMarkers = (locodes: string[], cover: Cover) =>
     locodes
       .flatMap(locode => ports.find(locode) ?? [])
-      .filter(port => covers(cover, port))
+      .filter(port => isPositionCovered(port, cover))
       .map(portMarker);
 
-  const layerOf = (
-    { id, name, colour, type, itemIds }: Required<List>,
-    cover: Cover,
-  ): ListLayer => ({
-    id,
-    name,
-    colour,
-    vessels: type === 'vessel' ? vesselMarkers(itemIds, cover) : [],
-    ports: type === 'port' ? portMarkers(itemIds, cover) : [],
-  });
+  function writeLayer({ id, name, colour, type, itemIds }: Required<List>, cover: Cover): void {
+    const layer: Omit<ListLayer, 'vessels'> = {
+      id,
+      name,
+      colour,
+      ports: type === 'port' ? getPortMarkers(itemIds, cover) : [],
+    };
+    writer.writeJson(`${JSON.stringify(layer).slice(0, -1)},"vessels":[`);
+    if (type === 'vessel') snapshot.writeMarkers(writer, getSlots(itemIds), cover);
+    writer.writeAscii(']}');
+  }
+
+  function serializeResponse(lists: Required<List>[], cover: Cover): Buffer {
+    writer.clear();
+    writer.writeAscii('{"lists":[');
+    for (const [index, list] of lists.entries()) {
+      if (index > 0) writer.writeAscii(',');
+      writeLayer(list, cover);
+    }
+    writer.writeAscii(']}');
+    return Buffer.from(writer.getBytes());
+  }
 
   return async (teamId: string, cover: Cover): Promise<Buffer> => {
     const team = teams.memo(teamId);
@@ -63,8 +73,9 @@ export function createListMarkers({ db, fleet, ports, signals, now }: Services) 
       teams.delete(teamId);
       throw error;
     });
-    return team.share(cover, () =>
-      JSON.stringify({ lists: lists.map(list => layerOf(list, cover)) }),
+    snapshot.updateIfExpired(now());
+    return team.responses.getGzipped(snapshot.updatedAt, cover, () =>
+      serializeResponse(lists, cover),
     );
   };
 }

@@ -6,6 +6,7 @@ import { type Route, route } from '../../core/http/route';
 import type { Feature } from '../../core/services';
 import { sendGzipped } from '../../maritime/basemap/gzipped';
 import { createFleetMarkers } from '../../maritime/markers/fleetMarkers';
+import { FleetSnapshot } from '../../maritime/markers/fleetSnapshot';
 import { createPortMarkers } from '../../maritime/markers/portMarkers';
 import type { Services } from '../../maritime/services';
 import { createListMarkers } from './listMarkers';
@@ -16,8 +17,9 @@ const JSON_TYPE = 'application/json';
 const answering = (answer: ZodType, packed: Route): Route => ({ ...packed, answer });
 
 export function mapFeature(services: Services): Feature {
-  const fleetMarkers = createFleetMarkers(services);
-  const listMarkers = createListMarkers(services);
+  const snapshot = new FleetSnapshot(services.vesselIndex);
+  const fleetMarkers = createFleetMarkers(services, snapshot);
+  const listMarkers = createListMarkers(services, snapshot);
   const portMarkers = createPortMarkers(services.ports);
 
   const routes = [
@@ -28,6 +30,7 @@ export function mapFeature(services: Services): Feature {
         {
           summary: 'The vessels in a viewport, thinned where they crowd',
           access: 'user',
+          cachesSession: true,
           query: viewportSchema,
           gives: JSON_TYPE,
         },

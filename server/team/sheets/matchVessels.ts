@@ -32,12 +32,12 @@ function spellingsOf(name: string): string[] {
 }
 
 /** Finds who bears or bore each of the sheet's names, in one pass over the fleet. */
-function bearersOf({ names, vessels }: VesselIndex, wanted: string[]) {
+function bearersOf({ names, otherNames, vessels }: VesselIndex, wanted: string[]) {
   const keys = new Set(wanted.flatMap(spellingsOf));
   const bearers = new Map<string, LiveVessel[]>();
   for (let slot = 0; slot < names.length && keys.size > 0; slot++) {
-    for (const key of names[slot].map(closeUp)) {
-      if (!keys.has(key)) continue;
+    for (const key of [names[slot], ...otherNames[slot]].map(closeUp)) {
+      if (key === '' || !keys.has(key)) continue;
       const known = bearers.get(key) ?? [];
       if (known.at(-1) !== vessels[slot]) known.push(vessels[slot]);
       bearers.set(key, known);

@@ -1,0 +1,79 @@
+const COMMA = 0x2c;
+const MINUS = 0x2d;
+const POINT = 0x2e;
+const ZERO = 0x30;
+const POWERS_OF_TEN = [1, 10, 100, 1e3, 1e4, 1e5, 1e6, 1e7, 1e8, 1e9];
+/** A sign, ten digits and a decimal point. */
+const MAX_NUMBER_BYTES = 12;
+const MAX_BYTES_PER_CODE_UNIT = 3;
+
+/** Writes JSON as UTF-8 with no intermediate strings, for responses that are mostly numbers. */
+export class JsonWriter {
+  length = 0;
+  private bytes: Buffer;
+
+  constructor(initialCapacity = 64 * 1024) {
+    this.bytes = Buffer.allocUnsafe(initialCapacity);
+  }
+
+  /** For punctuation and keys. `text` must be ASCII, and is not escaped. */
+  writeAscii(text: string): void {
+    const bytes = this.reserve(text.length);
+    const { length } = this;
+    for (let index = 0; index < text.length; index++)
+      bytes[length + index] = text.charCodeAt(index);
+    this.length = length + text.length;
+  }
+
+  /** For the output of `JSON.stringify`. */
+  writeJson(json: string): void {
+    this.length += this.reserve(MAX_BYTES_PER_CODE_UNIT * json.length).write(json, this.length);
+  }
+
+  /** Rounds to `maxDecimals`. The magnitude of `value * 10 ** maxDecimals` must be below 2^31. */
+  writeNumber(value: number, maxDecimals = 0): void {
+    const bytes = this.reserve(MAX_NUMBER_BYTES);
+    let units = Math.round(value * POWERS_OF_TEN[maxDecimals]) | 0;
+    if (units < 0) {
+      bytes[this.length++] = MINUS;
+      units = -units;
+    }
+    let decimals = maxDecimals;
+    for (; decimals > 0 && units % 10 === 0; decimals--) units = (units / 10) | 0;
+    let digitCount = decimals + 1;
+    while (digitCount < POWERS_OF_TEN.length && units >= POWERS_OF_TEN[digitCount]) digitCount++;
+
+    this.length += decimals > 0 ? digitCount + 1 : digitCount;
+    let offset = this.length;
+    for (let digit = 1; digit <= digitCount; digit++) {
+      const quotient = (units / 10) | 0;
+      bytes[--offset] = ZERO + units - 10 * quotient;
+      if (digit === decimals) bytes[--offset] = POINT;
+      units = quotient;
+    }
+  }
+
+  /** Writes a comma and a number, as for any element of an array but the first. */
+  writeElement(value: number, maxDecimals: number): void {
+    this.reserve(1)[this.length++] = COMMA;
+    this.writeNumber(value, maxDecimals);
+  }
+
+  /** Returns a view, which `clear` invalidates. */
+  getBytes(start = 0, end = this.length): Buffer {
+    return this.bytes.subarray(start, end);
+  }
+
+  clear(): void {
+    this.length = 0;
+  }
+
+  private reserve(byteCount: number): Buffer {
+    if (this.length + byteCount > this.bytes.length) {
+      const larger = Buffer.allocUnsafe(2 * (this.length + byteCount));
+      this.bytes.copy(larger, 0, 0, this.length);
+      this.bytes = larger;
+    }
+    return this.bytes;
+  }
+}

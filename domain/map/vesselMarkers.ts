@@ -50,22 +50,13 @@ interface Motion extends LatLon {
 }
 
 /** A course means nothing when the ship lies still, so then only her heading turns the marker. */
-export function getMarkerPose({ sogKn, cogDeg, headingDeg }: Motion) {
+function poseOf({ sogKn, cogDeg, headingDeg }: Motion): [shape: number, rotation: number] {
   const course = cogDeg ?? headingDeg;
-  const isUnderWay = (sogKn ?? 0) >= UNDER_WAY_KN && course !== null;
-  const stoppedShape = headingDeg === null ? DOT : HULL;
-  return {
-    shape: isUnderWay ? ARROW : stoppedShape,
-    rotation: Math.round(isUnderWay ? course : (headingDeg ?? 0)),
-  };
+  if ((sogKn ?? 0) >= UNDER_WAY_KN && course !== null) return [ARROW, Math.round(course)];
+  return headingDeg === null ? [DOT, 0] : [HULL, Math.round(headingDeg)];
 }
 
 const LEGEND_ENTRIES = new Map(SEGMENT_LEGEND.map(({ colour }, index) => [colour, index]));
-
-export const getLegendIndex = (segment: string | null, stale: boolean): number =>
-  LEGEND_ENTRIES.get(stale ? STALE_COLOUR : segmentColour(segment)) ?? 0;
-
-export const getMarkerDecimals = (isClose: boolean): number => (isClose ? 5 : 3);
 
 interface Identity {
   id: string;
@@ -77,11 +68,12 @@ interface Identity {
 /** From far off, a marker has no name and is placed to about 100 m. */
 export function vesselMarker(vessel: Identity, motion: Motion, close = true): VesselMarker {
   const { id, name, segment, stale } = vessel;
-  const scale = 10 ** getMarkerDecimals(close);
+  const scale = close ? 1e5 : 1e3;
   const lon = Math.round(motion.lon * scale) / scale;
   const lat = Math.round(motion.lat * scale) / scale;
-  const { shape, rotation } = getMarkerPose(motion);
-  const marker: VesselMarker = [id, lon, lat, shape, rotation, getLegendIndex(segment, stale)];
+  const [shape, rotation] = poseOf(motion);
+  const entry = LEGEND_ENTRIES.get(stale ? STALE_COLOUR : segmentColour(segment)) ?? 0;
+  const marker: VesselMarker = [id, lon, lat, shape, rotation, entry];
   if (close && name) marker.push(name);
   return marker;
 }

@@ -4,7 +4,7 @@ import { formatNumber } from '../../domain/text';
 import { SECOND } from '../../domain/time';
 import { OperatorError } from '../core/errors';
 import { type Importer, Refusals } from '../core/imports';
-import { bunkerImporter } from '../maritime/bunkers/importer';
+import { createBunkerImporter } from '../maritime/bunkers/importer';
 import { aisImporter } from '../maritime/history/importer';
 import { layerImporters } from '../maritime/layers/importer';
 import { portAreaImporter } from '../maritime/ports/areaImporter';
@@ -17,7 +17,7 @@ const IMPORTERS = new Map<string, Importer>([
   ['vessels', registerImporter],
   ['ports', portImporter],
   ['port-areas', portAreaImporter],
-  ['bunkers', bunkerImporter],
+  ['bunkers', createBunkerImporter()],
   ...layerImporters,
 ]);
 

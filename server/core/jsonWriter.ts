@@ -5,15 +5,18 @@ const ZERO = 0x30;
 const POWERS_OF_TEN = [1, 10, 100, 1e3, 1e4, 1e5, 1e6, 1e7, 1e8, 1e9];
 /** A sign, ten digits and a decimal point. */
 const MAX_NUMBER_BYTES = 12;
+const WORD_BYTES = 4;
 const MAX_BYTES_PER_CODE_UNIT = 3;
 
 /** Writes JSON as UTF-8 with no intermediate strings, for responses that are mostly numbers. */
 export class JsonWriter {
   length = 0;
   private bytes: Buffer;
+  private view: DataView;
 
   constructor(initialCapacity = 64 * 1024) {
-    this.bytes = Buffer.allocUnsafe(initialCapacity);
+    this.bytes = Buffer.allocUnsafeSlow(initialCapacity);
+    this.view = new DataView(this.bytes.buffer);
   }
 
   /** For punctuation and keys. `text` must be ASCII, and is not escaped. */
@@ -59,6 +62,26 @@ export class JsonWriter {
     this.writeNumber(value, maxDecimals);
   }
 
+  /** Saves the bytes from `start` on. For a few dozen bytes, a loop is faster than `Buffer.copy`. */
+  copyToWords(words: Int32Array, wordOffset: number, start: number): void {
+    this.reserve(WORD_BYTES);
+    const { view, length } = this;
+    for (let offset = start, index = wordOffset; offset < length; offset += WORD_BYTES) {
+      words[index++] = view.getInt32(offset, true);
+    }
+  }
+
+  /** Writes bytes that `copyToWords` saved. */
+  writeWords(words: Int32Array, wordOffset: number, byteCount: number): void {
+    this.reserve(byteCount + WORD_BYTES);
+    const { view } = this;
+    const end = this.length + byteCount;
+    for (let offset = this.length, index = wordOffset; offset < end; offset += WORD_BYTES) {
+      view.setInt32(offset, words[index++], true);
+    }
+    this.length = end;
+  }
+
   /** Returns a view, which `clear` invalidates. */
   getBytes(start = 0, end = this.length): Buffer {
     return this.bytes.subarray(start, end);
@@ -70,9 +93,10 @@ export class JsonWriter {
 
   private reserve(byteCount: number): Buffer {
     if (this.length + byteCount > this.bytes.length) {
-      const larger = Buffer.allocUnsafe(2 * (this.length + byteCount));
+      const larger = Buffer.allocUnsafeSlow(2 * (this.length + byteCount));
       this.bytes.copy(larger, 0, 0, this.length);
       this.bytes = larger;
+      this.view = new DataView(larger.buffer);
     }
     return this.bytes;
   }

@@ -2,7 +2,7 @@ import { stringify } from 'csv-stringify/sync';
 import type { Response } from 'express';
 import { pipeline } from 'node:stream/promises';
 import { guard } from './formulas';
-import { inTurns } from './turns';
+import { streamInSlices } from '../timeSlices';
 
 export type CsvColumn<Item> = [
   heading: string,
@@ -24,7 +24,7 @@ export async function* writeCsv<Item>(columns: CsvColumn<Item>[], items: Items<I
   yield `\uFEFF${toLines([columns.map(([heading]) => heading)])}`;
   const cellsOf = (item: Item) => columns.map(([, cell]) => cell(item));
   for await (const batch of Symbol.asyncIterator in items ? items : [items]) {
-    for await (const lines of inTurns(batch, item => toLines([cellsOf(item)])))
+    for await (const lines of streamInSlices(batch, item => toLines([cellsOf(item)])))
       yield lines.join('');
   }
 }

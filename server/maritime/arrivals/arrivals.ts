@@ -1,4 +1,3 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { distanceNm } from '../../../domain/geo';
 import {
   type Arrival,
@@ -11,6 +10,7 @@ import {
 import { type Port, trafficLocode } from '../../../domain/ports/port';
 import { HOUR, isoTime, isoTimeOrNull } from '../../../domain/time';
 import { invalid } from '../../core/errors';
+import { forEachInSlices } from '../../core/timeSlices';
 import { isShipSort, sortShips, sortVesselIndexes } from '../calls/sorting';
 import { getPageEnd, slicePage } from '../ports/paging';
 import type { Services } from '../services';
@@ -19,8 +19,6 @@ import { describeVessel, isStale } from '../vessels/describe';
 import { selectVessels } from '../vessels/select';
 import { loadConditionOf } from '../voyage/load';
 import { type Arrival as VoyageArrival, voyagesOf } from '../voyage/voyages';
-
-const VESSELS_PER_YIELD = 10_000;
 
 interface Approach {
   vessel: LiveVessel;
@@ -83,13 +81,13 @@ export async function findReach(
   // Parallel arrays, because an object for each of 100,000 vessels dominates garbage collection.
   const reachable: LiveVessel[] = [];
   const distancesNm: number[] = [];
-  for (const [index, vessel] of vessels.entries()) {
-    if (index % VESSELS_PER_YIELD === 0) await yieldToEventLoop();
+  await forEachInSlices(vessels, vessel => {
     const seaDistanceNm = getSeaDistanceNm(vessel);
-    if (seaDistanceNm === null || seaDistanceNm > rangeNm) continue;
+    if (seaDistanceNm === null || seaDistanceNm > rangeNm) return;
     reachable.push(vessel);
     distancesNm.push(seaDistanceNm);
-  }
+  });
+  field.release();
 
   const { sort, order, cursor, ids } = query;
   const sortValues = isShipSort(sort)

@@ -4,10 +4,10 @@ import { gzipSync } from 'node:zlib';
 import * as z from 'zod';
 import { MAP_FONTS, mapProviderSchema } from '../../../domain/map/baseMaps';
 import { notFound } from '../../core/errors';
+import { sendGzipped } from '../../core/http/gzip';
 import { route } from '../../core/http/route';
 import type { Feature } from '../../core/services';
 import type { Services } from '../services';
-import { sendGzipped } from './gzipped';
 import { openBasemap, TILE_SETS } from './prepare';
 import { placeInPyramid } from './pyramid';
 

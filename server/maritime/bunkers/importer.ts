@@ -5,7 +5,7 @@ import { OperatorError } from '../../core/errors';
 import type { Importer } from '../../core/imports';
 import { readTables, SPELLING_OPTIONS, spellingFrom } from '../../core/tables';
 import { dayOf } from '../layers/zone';
-import { loadPorts } from '../ports/directory';
+import { loadPorts, type PortDirectory } from '../ports/directory';
 import { dateOption } from '../sources/limits';
 import { portFinder } from './portNames';
 import { keyOf, type PriceEntry, savePrices, SPOT } from './queries';
@@ -24,7 +24,8 @@ function summarise(entries: PriceEntry[]): string {
   );
 }
 
-export const bunkerImporter: Importer = {
+/** A server passes its own `ports`, which a command has to load. */
+export const createBunkerImporter = (ports?: PortDirectory): Importer => ({
   options: {
     source: "who published the prices; otherwise the file's name is shown",
     date: 'the date of the prices, when the file has no such column',
@@ -35,7 +36,7 @@ export const bunkerImporter: Importer = {
     const now = context.now();
     const givenDate = dateOption(options.date, now);
     const date = givenDate === undefined ? undefined : dayOf(givenDate);
-    const findPorts = portFinder(await loadPorts(context));
+    const findPorts = portFinder(ports ?? (await loadPorts(context)));
     const entries = new Map<string, PriceEntry>();
     const notes: string[] = [];
 
@@ -61,4 +62,4 @@ export const bunkerImporter: Importer = {
     await savePrices(db, [...entries.values()]);
     return [summarise([...entries.values()]), ...notes];
   },
-};
+});

@@ -16,7 +16,7 @@ import { portParamsSchema } from '../ports/routes';
 import type { Services } from '../services';
 import { importUpload, UPLOAD } from '../sources/importStreams';
 import { isInFuture } from '../sources/limits';
-import { bunkerImporter } from './importer';
+import { createBunkerImporter } from './importer';
 import * as queries from './queries';
 
 export function bunkersFeature(services: Services): Feature {
@@ -97,7 +97,7 @@ export function bunkersFeature(services: Services): Feature {
     route(
       'POST /operator/bunkers/file',
       { summary: 'Add the prices of the CSV or XLSX file in the body', ...UPLOAD },
-      call => importUpload(services, bunkerImporter, call),
+      call => importUpload(services, createBunkerImporter(services.ports), call),
     ),
   ];
   return { routes };

@@ -1,5 +1,5 @@
-import quickselect from 'quickselect';
 import { SHIP_SORTS, type ShipSort } from '../../../domain/ports/traffic';
+import { sortIndexes } from '../../core/sorting';
 import type { LiveVessel } from '../tracking/liveVessel';
 
 type Value = string | number | null;
@@ -24,9 +24,7 @@ export function sortVesselIndexes(
     return valueA < valueB ? -direction : direction;
   }
 
-  const indexes = vessels.map((_, index) => index);
-  if (limit < indexes.length) quickselect(indexes, limit, 0, indexes.length - 1, compareIndexes);
-  return indexes.slice(0, limit).sort(compareIndexes);
+  return sortIndexes(vessels.length, limit, compareIndexes);
 }
 
 /** Sorts rows by a particular of their ship or a value of their own. Unknown values come last. */

@@ -30,8 +30,13 @@ const THINNED_OUT = 2;
 
 /** Writes fixes of many vessels as plain records of a fixed size. */
 export class RecordWriter {
-  private view = new DataView(new ArrayBuffer(RECORD_BYTES * 32));
+  private view: DataView;
   private size = 0;
+
+  /** `initialCapacity` is a number of records, above 0. */
+  constructor(initialCapacity = 32) {
+    this.view = new DataView(new ArrayBuffer(RECORD_BYTES * initialCapacity));
+  }
 
   add(key: number, fix: Fix, draughtM: number | null, thinnedOut = false): void {
     if (this.size === this.view.byteLength) this.grow();

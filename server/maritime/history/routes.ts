@@ -1,28 +1,35 @@
 import { MAX_TRACK_DAYS, trackSchema } from '../../../domain/vessels/track';
 import { vesselParamsSchema } from '../../../domain/vessels/vessel';
+import { gzipJson, JSON_TYPE, sendGzipped, withResponseSchema } from '../../core/http/gzip';
 import { route } from '../../core/http/route';
 import type { Feature } from '../../core/services';
 import type { Services } from '../services';
 import { requireVessel } from '../vessels/describe';
 import { tidyHistory } from './archive';
 import { describeTrack, trackWindowSchema } from './describe';
+import { serializeTrack } from './trackJson';
 
 export const TIDY_HISTORY = 'tidy_history';
 
 export function historyFeature(services: Services): Feature {
   const routes = [
-    route(
-      'GET /vessels/:imo/track',
-      {
-        summary: `A vessel's positions within a window of up to ${MAX_TRACK_DAYS} days, oldest first`,
-        access: 'user',
-        params: vesselParamsSchema,
-        query: trackWindowSchema,
-        answer: trackSchema,
-      },
-      async ({ params, query }) => ({
-        items: await describeTrack(services, requireVessel(services.fleet, params.imo), query),
-      }),
+    withResponseSchema(
+      trackSchema,
+      route(
+        'GET /vessels/:imo/track',
+        {
+          summary: `A vessel's positions within a window of up to ${MAX_TRACK_DAYS} days, oldest first`,
+          access: 'user',
+          params: vesselParamsSchema,
+          query: trackWindowSchema,
+          gives: JSON_TYPE,
+        },
+        async ({ params, query, response }) => {
+          const vessel = requireVessel(services.fleet, params.imo);
+          const points = await describeTrack(services, vessel, query);
+          sendGzipped(response, JSON_TYPE, await gzipJson(serializeTrack(points)));
+        },
+      ),
     ),
   ];
   const tidy = { name: TIDY_HISTORY, schedule: '40 0 * * *', run: () => tidyHistory(services) };

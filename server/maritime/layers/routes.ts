@@ -10,9 +10,9 @@ import {
   layerStatusSchema,
 } from '../../../domain/layers/layer';
 import { pageOf } from '../../../domain/paging';
+import { sendGzipped } from '../../core/http/gzip';
 import { route } from '../../core/http/route';
 import type { Feature } from '../../core/services';
-import { sendGzipped } from '../basemap/gzipped';
 import type { Services } from '../services';
 import { importUpload, UPLOAD } from '../sources/importStreams';
 import { layerImporter } from './importer';

@@ -1,13 +1,17 @@
 import type { FleetMarkers } from '../../../domain/map/vesselMarkers';
 import type { Cover } from '../../../domain/map/viewport';
 import { isoTime, isoTimeOrNull } from '../../../domain/time';
+import { gzipJson } from '../../core/http/gzip';
 import type { Services } from '../services';
 import type { FleetSnapshot } from './fleetSnapshot';
-import { ResponseCache } from './responseCache';
+
+/** Clients seldom have a closer view in common, and caching those would only fill the old heap. */
+const MAX_CACHED_LEVEL = 2;
 
 /** Gives the gzipped FleetMarkers of a viewport. */
 export function createFleetMarkers({ fleet, now, settings }: Services, snapshot: FleetSnapshot) {
-  const responses = new ResponseCache();
+  const responses = new Map<string, Promise<Buffer>>();
+  let cachedAt = snapshot.updatedAt;
 
   function serializeResponse(cover: Cover): Buffer {
     const metadata: Omit<FleetMarkers, 'markers'> = {
@@ -25,6 +29,11 @@ export function createFleetMarkers({ fleet, now, settings }: Services, snapshot:
 
   return (cover: Cover): Promise<Buffer> => {
     snapshot.updateIfExpired(now());
-    return responses.getGzipped(snapshot.updatedAt, cover, () => serializeResponse(cover));
+    if (cachedAt !== snapshot.updatedAt) responses.clear();
+    cachedAt = snapshot.updatedAt;
+    const key = JSON.stringify(cover);
+    const response = responses.get(key) ?? gzipJson(serializeResponse(cover));
+    if (cover.level <= MAX_CACHED_LEVEL) responses.set(key, response);
+    return response;
   };
 }

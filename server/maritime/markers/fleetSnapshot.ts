@@ -2,6 +2,7 @@ import { NAMES_FROM_ZOOM } from '../../../domain/map/vesselMarkers';
 import type { Cover } from '../../../domain/map/viewport';
 import { SECOND } from '../../../domain/time';
 import { JsonWriter } from '../../core/jsonWriter';
+import { ensureCapacity } from '../../core/typedArrays';
 import { type IndexedFleet, MarkerTable } from './markerTable';
 import { MAX_DEPTH, type Square, squaresOf } from './pointGrid';
 
@@ -30,18 +31,26 @@ function fairShare(counts: number[], total: number): number {
   return total;
 }
 
-/** The offsets in `squareJson` of a square's markers, best rank first, and of the end of the last. */
-type MarkerOffsets = number[];
+/** A range of the serialized markers, best rank first. */
+interface MarkerRange {
+  firstIndex: number;
+  count: number;
+}
 
 /** The fleet's markers at `updatedAt`. Each square is thinned and serialized once per update. */
 export class FleetSnapshot {
   updatedAt = -Infinity;
-  private readonly table = new MarkerTable();
-  private readonly squares = new Map<string, MarkerOffsets>();
+  private readonly table: MarkerTable;
+  private readonly squares = new Map<string, MarkerRange>();
   /** Markers, each preceded by a comma. */
   private readonly squareJson = new JsonWriter();
+  /** Where each marker in `squareJson` starts, and then where the last one ends. */
+  private markerOffsets = new Int32Array(1);
+  private markerCount = 0;
 
-  constructor(private readonly fleet: IndexedFleet) {}
+  constructor(fleet: IndexedFleet) {
+    this.table = new MarkerTable(fleet);
+  }
 
   get size(): number {
     return this.table.size;
@@ -49,22 +58,24 @@ export class FleetSnapshot {
 
   updateIfExpired(now: number): void {
     if (Math.abs(now - this.updatedAt) < SNAPSHOT_TTL_MS) return;
-    this.table.update(this.fleet, now);
+    this.table.update(now);
     this.squares.clear();
     this.squareJson.clear();
+    this.markerCount = 0;
     this.updatedAt = now;
   }
 
   /** Returns the comma-separated JSON of the thinned markers, in chunks valid until the next update. */
   getThinnedMarkers(cover: Cover): Buffer[] {
-    const squares = squaresOf(cover)
-      .map(square => this.getMarkerOffsets(square))
-      .filter(offsets => offsets.length > 1);
-    const counts = squares.map(offsets => offsets.length - 1);
+    const ranges = squaresOf(cover)
+      .map(square => this.getMarkerRange(square))
+      .filter(({ count }) => count > 0);
+    const counts = ranges.map(({ count }) => count);
     const maxPerSquare = fairShare(counts, MAX_MARKERS);
-    return squares.map((offsets, index) => {
-      const start = index === 0 ? offsets[0] + ','.length : offsets[0];
-      return this.squareJson.getBytes(start, offsets[Math.min(counts[index], maxPerSquare)]);
+    return ranges.map(({ firstIndex, count }, index) => {
+      const start = this.markerOffsets[firstIndex] + (index === 0 ? ','.length : 0);
+      const end = this.markerOffsets[firstIndex + Math.min(count, maxPerSquare)];
+      return this.squareJson.getBytes(start, end);
     });
   }
 
@@ -72,26 +83,29 @@ export class FleetSnapshot {
   writeMarkers(writer: JsonWriter, slots: number[], cover: Cover): void {
     const { table } = this;
     const start = writer.length;
-    for (const slot of slots) {
-      if (!table.hasPosition(slot) || !table.grid.isCovered(slot, cover)) continue;
+    for (const slot of table.grid.filterCovered(slots, cover)) {
+      if (!table.hasPosition(slot)) continue;
       if (writer.length > start) writer.writeAscii(',');
       table.writeMarker(writer, slot, cover.level > NAMES_FROM_ZOOM);
     }
   }
 
-  private getMarkerOffsets(square: Square): MarkerOffsets {
+  private getMarkerRange(square: Square): MarkerRange {
     const key = `${square.level} ${square.column} ${square.row}`;
-    const cached = this.squares.get(key);
-    if (cached) return cached;
+    const range = this.squares.get(key) ?? this.serializeSquare(square);
+    this.squares.set(key, range);
+    return range;
+  }
 
-    const { table, squareJson } = this;
-    const offsets = [squareJson.length];
-    for (const slot of table.grid.thin(square, cellDepth(square.level, this.size))) {
+  private serializeSquare(square: Square): MarkerRange {
+    const { table, squareJson, markerCount: firstIndex } = this;
+    const slots = table.grid.thin(square, cellDepth(square.level, this.size));
+    this.markerOffsets = ensureCapacity(this.markerOffsets, firstIndex + slots.length + 1);
+    for (const slot of slots) {
       squareJson.writeAscii(',');
       table.writeMarker(squareJson, slot, square.level > NAMES_FROM_ZOOM);
-      offsets.push(squareJson.length);
+      this.markerOffsets[++this.markerCount] = squareJson.length;
     }
-    this.squares.set(key, offsets);
-    return offsets;
+    return { firstIndex, count: slots.length };
   }
 }

@@ -1,12 +1,7 @@
-import {
-  getLegendIndex,
-  getMarkerDecimals,
-  getMarkerPose,
-} from '../../../domain/map/vesselMarkers';
+import { vesselMarker, type VesselMarker } from '../../../domain/map/vesselMarkers';
 import { isMerchant } from '../../../domain/vessels/segments';
 import type { JsonWriter } from '../../core/jsonWriter';
 import { ensureCapacity } from '../../core/typedArrays';
-import { MICRODEGREES } from '../history/records';
 import type { Fix, LiveVessel } from '../tracking/liveVessel';
 import { isStale } from '../vessels/describe';
 import type { Particulars } from '../vessels/particulars';
@@ -17,41 +12,56 @@ export type IndexedFleet = Pick<VesselIndex, 'vessels' | 'slotsInUse'>;
 
 const OCEAN_GOING_M = 120;
 const ABOVE_ANY_KEY = 2 ** 31;
-const STALE_TIER = 4;
+const MAX_COORDINATE_DECIMALS = 5;
+/** 32-bit words for the longest overview marker: ["v2147483647",-179.999,-89.999,2,360,8] */
+const WORDS_PER_MARKER = 10;
 
-// The fields of a row. POSE holds the shape, the legend index and the rotation, from the lowest bits up.
-const KEY = 0;
-const LON = 1;
-const LAT = 2;
-const POSE = 3;
-const ROW_LENGTH = 4;
-const STALE_LEGEND = getLegendIndex(null, true);
+/** Merchant ships first, then large ones. The key keeps the choice steady. */
+function getLiveRank({ key, particulars }: LiveVessel): number {
+  const isMinor = !isMerchant(particulars.segment);
+  const isSmall = (particulars.loaM ?? 0) < OCEAN_GOING_M;
+  return (Number(isMinor) * 2 + Number(isSmall)) * ABOVE_ANY_KEY + key;
+}
+const STALE_RANK_OFFSET = 4 * ABOVE_ANY_KEY;
 
-/** Merchant ships first, then large ones. */
-const getTier = ({ segment, loaM }: Particulars) =>
-  2 * Number(!isMerchant(segment)) + Number((loaM ?? 0) < OCEAN_GOING_M);
+function writeMarkerJson(writer: JsonWriter, marker: VesselMarker): void {
+  const [id, lon, lat, shape, rotation, legendIndex, name] = marker;
+  writer.writeAscii('["');
+  writer.writeAscii(id);
+  writer.writeAscii('"');
+  writer.writeElement(lon, MAX_COORDINATE_DECIMALS);
+  writer.writeElement(lat, MAX_COORDINATE_DECIMALS);
+  writer.writeElement(shape, 0);
+  writer.writeElement(rotation, 0);
+  writer.writeElement(legendIndex, 0);
+  if (name !== undefined) writer.writeJson(`,${JSON.stringify(name)}`);
+  writer.writeAscii(']');
+}
 
 /**
- * Each vessel's marker as a row of numbers, by `VesselIndex` slot. Serializing from rows avoids the
- * cache misses of visiting vessels, and leaves the garbage collector nothing to promote.
+ * The fleet's markers as of the last `update`, by `VesselIndex` slot. The JSON of overview markers
+ * is cached in a typed array, since strings would be promoted and cause major collections.
  */
 export class MarkerTable {
   readonly grid = new PointGrid();
   /** The number of vessels with a position. */
   size = 0;
-  private rows = new Int32Array(0);
-  private legendIndexes = new Uint8Array(0);
-  private tiers = new Uint8Array(0);
-  private fixTimes = new Float64Array(0);
-  private staleFlags = new Uint8Array(0);
-  private positionedSlots = new Int32Array(0);
-  // What each row was written from.
   private readonly fixes: (Fix | null)[] = [];
   private readonly particulars: (Particulars | null)[] = [];
+  private fixTimes = new Float64Array(0);
+  private liveRanks = new Float64Array(0);
+  private staleFlags = new Uint8Array(0);
+  private positionedSlots = new Int32Array(0);
+  private overviewJson = new Int32Array(0);
+  /** In bytes; 0 until the slot's marker has been serialized. */
+  private overviewLengths = new Uint8Array(0);
 
-  update({ vessels, slotsInUse }: IndexedFleet, now: number): void {
+  constructor(private readonly fleet: IndexedFleet) {}
+
+  update(now: number): void {
+    const { vessels, slotsInUse } = this.fleet;
     this.reserve(vessels.length);
-    const { fixes, fixTimes, staleFlags, positionedSlots } = this;
+    const { fixes, particulars, fixTimes, staleFlags, positionedSlots } = this;
     let size = 0;
     for (const slot of slotsInUse) {
       const vessel = vessels[slot];
@@ -60,8 +70,11 @@ export class MarkerTable {
       if (hasMoved) fixes[slot] = fix;
       if (!fix) continue;
       positionedSlots[size++] = slot;
-      const hasNewParticulars = this.particulars[slot] !== vessel.particulars;
-      if (hasNewParticulars) this.setParticulars(slot, vessel);
+      const hasNewParticulars = particulars[slot] !== vessel.particulars;
+      if (hasNewParticulars) {
+        particulars[slot] = vessel.particulars;
+        this.liveRanks[slot] = getLiveRank(vessel);
+      }
       const hasAged = Number(isStale({ at: fixTimes[slot] }, now)) !== staleFlags[slot];
       if (hasMoved || hasNewParticulars || hasAged) this.setPosition(slot, fix, now);
     }
@@ -73,58 +86,42 @@ export class MarkerTable {
     return slot < this.fixes.length && this.fixes[slot] !== null;
   }
 
-  /** Writes the JSON of the slot's `vesselMarker`. */
   writeMarker(writer: JsonWriter, slot: number, isClose: boolean): void {
-    const { rows } = this;
-    const row = slot * ROW_LENGTH;
-    const pose = rows[row + POSE];
-    const decimals = getMarkerDecimals(isClose);
-    writer.writeAscii('["v');
-    writer.writeNumber(rows[row + KEY]);
-    writer.writeAscii('"');
-    writer.writeElement(rows[row + LON] / MICRODEGREES, decimals);
-    writer.writeElement(rows[row + LAT] / MICRODEGREES, decimals);
-    writer.writeElement(pose & 0xff, 0);
-    writer.writeElement(pose >> 16, 0);
-    writer.writeElement((pose >> 8) & 0xff, 0);
-    const name = isClose && this.particulars[slot]?.name;
-    if (name) {
-      writer.writeAscii(',');
-      writer.writeJson(JSON.stringify(name));
-    }
-    writer.writeAscii(']');
+    const wordOffset = slot * WORDS_PER_MARKER;
+    const cachedLength = isClose ? 0 : this.overviewLengths[slot];
+    if (cachedLength > 0) return writer.writeWords(this.overviewJson, wordOffset, cachedLength);
+
+    const start = writer.length;
+    writeMarkerJson(writer, this.createMarker(slot, isClose));
+    if (isClose) return;
+    writer.copyToWords(this.overviewJson, wordOffset, start);
+    this.overviewLengths[slot] = writer.length - start;
   }
 
-  private setParticulars(slot: number, { key, particulars }: LiveVessel): void {
-    this.particulars[slot] = particulars;
-    this.rows[slot * ROW_LENGTH + KEY] = key;
-    this.legendIndexes[slot] = getLegendIndex(particulars.segment, false);
-    this.tiers[slot] = getTier(particulars);
+  private createMarker(slot: number, isClose: boolean): VesselMarker {
+    const fix = this.fixes[slot];
+    const particulars = this.particulars[slot];
+    if (!fix || !particulars) throw new Error(`slot ${slot} has no position`);
+    const { name, segment } = particulars;
+    const { id } = this.fleet.vessels[slot];
+    return vesselMarker({ id, name, segment, stale: this.staleFlags[slot] === 1 }, fix, isClose);
   }
 
   private setPosition(slot: number, fix: Fix, now: number): void {
-    const { rows } = this;
-    const row = slot * ROW_LENGTH;
     const stale = isStale(fix, now);
-    const { shape, rotation } = getMarkerPose(fix);
     this.fixTimes[slot] = fix.at;
     this.staleFlags[slot] = Number(stale);
-    const legendIndex = stale ? STALE_LEGEND : this.legendIndexes[slot];
-    rows[row + LON] = Math.round(fix.lon * MICRODEGREES);
-    rows[row + LAT] = Math.round(fix.lat * MICRODEGREES);
-    rows[row + POSE] = shape | (legendIndex << 8) | (rotation << 16);
-    // The key keeps the choice steady within a tier.
-    const tier = this.tiers[slot] + (stale ? STALE_TIER : 0);
-    this.grid.setPoint(slot, fix, tier * ABOVE_ANY_KEY + rows[row + KEY]);
+    this.overviewLengths[slot] = 0;
+    this.grid.setPoint(slot, fix, this.liveRanks[slot] + (stale ? STALE_RANK_OFFSET : 0));
   }
 
   private reserve(slotCount: number): void {
-    this.rows = ensureCapacity(this.rows, slotCount * ROW_LENGTH);
-    this.legendIndexes = ensureCapacity(this.legendIndexes, slotCount);
-    this.tiers = ensureCapacity(this.tiers, slotCount);
     this.fixTimes = ensureCapacity(this.fixTimes, slotCount);
+    this.liveRanks = ensureCapacity(this.liveRanks, slotCount);
     this.staleFlags = ensureCapacity(this.staleFlags, slotCount);
     this.positionedSlots = ensureCapacity(this.positionedSlots, slotCount);
+    this.overviewJson = ensureCapacity(this.overviewJson, slotCount * WORDS_PER_MARKER);
+    this.overviewLengths = ensureCapacity(this.overviewLengths, slotCount);
     while (this.fixes.length < slotCount) {
       this.fixes.push(null);
       this.particulars.push(null);

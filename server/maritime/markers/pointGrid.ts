@@ -32,14 +32,17 @@ export const squaresOf = ({ level, column, row, columns, rows }: Cover): Square[
     row: row + Math.floor(index / columns),
   }));
 
-function coversPoint({ level, column, row, columns, rows }: Cover, x: number, y: number): boolean {
-  const columnOffset = ((x >> (BITS - level)) - column) & ((1 << level) - 1);
-  const rowOffset = (y >> (BITS - level)) - row;
-  return columnOffset < columns && rowOffset >= 0 && rowOffset < rows;
+function createCoverTest({ level, column, row, columns, rows }: Cover) {
+  const shift = BITS - level;
+  const columnMask = (1 << level) - 1;
+  return (x: number, y: number): boolean => {
+    const rowOffset = (y >> shift) - row;
+    return (((x >> shift) - column) & columnMask) < columns && rowOffset >= 0 && rowOffset < rows;
+  };
 }
 
 export const isPositionCovered = ({ lat, lon }: LatLon, cover: Cover): boolean =>
-  coversPoint(cover, getGridX(lon), getGridY(lat));
+  createCoverTest(cover)(getGridX(lon), getGridY(lat));
 
 class PointColumns {
   xs = new Int32Array(0);
@@ -99,8 +102,10 @@ export class PointGrid {
     }
   }
 
-  isCovered(index: number, cover: Cover): boolean {
-    return coversPoint(cover, this.points.xs[index], this.points.ys[index]);
+  filterCovered(indexes: number[], cover: Cover): number[] {
+    const { xs, ys } = this.points;
+    const isCovered = createCoverTest(cover);
+    return indexes.filter(index => index < xs.length && isCovered(xs[index], ys[index]));
   }
 
   /** The best point in each of a square's cells, 2^depth to a side. The best of them come first. */

@@ -6,7 +6,7 @@ import type { Port } from '../../../domain/ports/port';
 import { isMerchant } from '../../../domain/vessels/segments';
 import { type Db, inTransaction } from '../../core/database';
 import { type Job, queueJob } from '../../core/jobs';
-import { inTurns } from '../../core/tables/turns';
+import { streamInSlices } from '../../core/timeSlices';
 import type { Services } from '../services';
 import { type PortDirectory, PORTS_CHANGED } from './directory';
 import { lonNear, mapPoints, mergePolygons, multiPolygon, type Polygons, rounded } from './outline';
@@ -67,7 +67,7 @@ async function learnKind({ db, ports }: Services, kind: CallArea, vesselKeys: nu
     return { x, y, owner: ownerOf(ports, centre, portWithinNm) };
   };
   const owned = [];
-  for await (const turn of inTurns(cells, withOwner)) owned.push(turn);
+  for await (const turn of streamInSlices(cells, withOwner)) owned.push(turn);
 
   const learned: queries.StoredArea[] = [];
   for (const [port, own] of groupBy(owned.flat(), cell => cell.owner)) {

@@ -1,5 +1,8 @@
-const BUCKET_WIDTH = 8;
-const BUCKET_COUNT = 8192;
+import { ensureCapacity } from '../../core/typedArrays';
+
+const BUCKET_WIDTH = 4;
+const BUCKET_COUNT = 16_384;
+const NO_ENTRY = -1;
 export const EMPTY_QUEUE = -1;
 
 /**
@@ -7,24 +10,32 @@ export const EMPTY_QUEUE = -1;
  * exact if it pushes a node again whenever that node's cost improves.
  */
 export class BucketQueue {
-  private readonly buckets: number[][] = Array.from({ length: BUCKET_COUNT }, () => []);
+  /** Each bucket is a linked list. An entry is a node, followed by the offset of the next entry. */
+  private readonly firstEntries = new Int32Array(BUCKET_COUNT).fill(NO_ENTRY);
+  private entries = new Int32Array(0);
+  private length = 0;
   private bucketIndex = BUCKET_COUNT;
-  private readIndex = 0;
 
-  /** Once `pop` has been called, `cost` must not be below that of the last popped node. */
   push(node: number, cost: number): void {
-    const index = Math.floor(Math.min(cost / BUCKET_WIDTH, BUCKET_COUNT - 1));
-    this.buckets[index].push(node);
-    this.bucketIndex = Math.min(this.bucketIndex, index);
+    const index = Math.min(cost / BUCKET_WIDTH, BUCKET_COUNT - 1) | 0;
+    const offset = this.length;
+    this.length += 2;
+    if (this.length > this.entries.length) this.entries = ensureCapacity(this.entries, this.length);
+    this.entries[offset] = node;
+    this.entries[offset + 1] = this.firstEntries[index];
+    this.firstEntries[index] = offset;
+    if (index < this.bucketIndex) this.bucketIndex = index;
   }
 
   pop(): number {
+    const { firstEntries, entries } = this;
     for (; this.bucketIndex < BUCKET_COUNT; this.bucketIndex++) {
-      const bucket = this.buckets[this.bucketIndex];
-      if (this.readIndex < bucket.length) return bucket[this.readIndex++];
-      bucket.length = 0;
-      this.readIndex = 0;
+      const offset = firstEntries[this.bucketIndex];
+      if (offset === NO_ENTRY) continue;
+      firstEntries[this.bucketIndex] = entries[offset + 1];
+      return entries[offset];
     }
+    this.length = 0;
     return EMPTY_QUEUE;
   }
 }

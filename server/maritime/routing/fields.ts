@@ -1,4 +1,3 @@
-import { LRUCache } from 'lru-cache';
 import { bearingDeg, type LatLon } from '../../../domain/geo';
 import { fitsPassage, type ShipSize, SIZE_LIMITED_PASSAGES } from '../../../domain/routes/limits';
 import { CLOSED_BY_DEFAULT, type PassageId } from '../../../domain/routes/passages';
@@ -7,7 +6,8 @@ import { milesToGates, type PassageSet, passageSetOf, passagesIn } from './gates
 import { placeOf, type SeaGraph } from './graph';
 import { NO_NODE } from './nearestNode';
 import { arcNm, type Point, pointAt } from './sphere';
-import { growTree, ROOT, type Tree } from './tree';
+import { ROOT, type Tree } from './tree';
+import { TreeCache } from './treeCache';
 
 /** The way to one place from everywhere. Each answer is null where there is no way by sea. */
 export interface DistanceField {
@@ -17,9 +17,10 @@ export interface DistanceField {
     position: LatLon,
     ship?: ShipSize,
   ): { distanceNm: number; courseDeg: number; via: PassageId[] } | null;
+  /** Call when done, so that the field's memory can be reused. */
+  release(): void;
 }
 
-const TREES_KEPT = 24;
 const FIRST_HOURS_NM = 100;
 const ALWAYS_CLOSED = passageSetOf(CLOSED_BY_DEFAULT);
 const SIZE_LIMITED = passageSetOf(SIZE_LIMITED_PASSAGES);
@@ -35,7 +36,7 @@ function sortPassagesByDistance(passages: PassageSet, root: Point) {
 }
 
 export function createFields(graph: SeaGraph, nearestNode: (point: Point) => number) {
-  const recent = new LRUCache<string, Tree>({ max: TREES_KEPT });
+  const cache = new TreeCache(graph);
 
   return (goal: Approach, avoided: PassageSet): DistanceField => {
     const trees = new Map<PassageSet, Tree>();
@@ -45,8 +46,7 @@ export function createFields(graph: SeaGraph, nearestNode: (point: Point) => num
       let tree = trees.get(closed);
       if (tree) return tree;
       const key = `${goal.point.lat} ${goal.point.lon} ${closed}`;
-      tree = recent.get(key) ?? growTree(graph, goal.links, closed, from);
-      recent.set(key, tree);
+      tree = cache.acquire(key, blank => blank.grow(goal.links, closed, from));
       trees.set(closed, tree);
       return tree;
     }
@@ -78,7 +78,7 @@ export function createFields(graph: SeaGraph, nearestNode: (point: Point) => num
       if (!tree) return null;
       // She need not touch her nearest node: she steers for the one after it.
       const aim = placeOrGoal(tree.next[node]);
-      const distanceNm = tree.miles[node] - arcNm(placeOf(graph, node), aim) + arcNm(point, aim);
+      const distanceNm = tree.getMiles(node) - arcNm(placeOf(graph, node), aim) + arcNm(point, aim);
       return { point, node, tree, distanceNm };
     }
 
@@ -89,11 +89,15 @@ export function createFields(graph: SeaGraph, nearestNode: (point: Point) => num
         if (!way) return null;
         const { point, node, tree, distanceNm } = way;
         let ahead = tree.next[node];
-        while (ahead !== ROOT && distanceNm - tree.miles[ahead] < FIRST_HOURS_NM) {
+        while (ahead !== ROOT && distanceNm - tree.getMiles(ahead) < FIRST_HOURS_NM) {
           ahead = tree.next[ahead];
         }
         const courseDeg = bearingDeg(point, placeOrGoal(ahead));
         return { distanceNm, courseDeg, via: passagesIn(tree.passages[node]) };
+      },
+      release() {
+        trees.forEach(tree => cache.release(tree));
+        trees.clear();
       },
     };
   };

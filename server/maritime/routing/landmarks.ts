@@ -1,7 +1,7 @@
 import { CLOSED_BY_DEFAULT, type PassageId } from '../../../domain/routes/passages';
 import { type PassageSet, passageSetOf } from './gates';
 import type { Link, Network, SeaGraph } from './graph';
-import { growTree } from './tree';
+import { Tree } from './tree';
 
 const PER_TABLE = 16;
 const UNITS_PER_COST = 2;
@@ -26,12 +26,13 @@ export const LANDMARK_TABLES: PassageSet[] = [
 export function measureLandmarks(network: Network): Uint16Array {
   const size = network.scales.length;
   const landmarks = new Uint16Array(LANDMARK_TABLES.length * size * PER_TABLE);
+  const tree = new Tree(network);
   LANDMARK_TABLES.forEach((closed, table) => {
     const toNearest = new Float32Array(size).fill(Infinity);
     let farthest = 0;
     for (let landmark = 0; landmark < PER_TABLE; landmark++) {
       const root = { node: farthest, line: [], cost: 0, passages: 0 };
-      const { costs } = growTree(network, [root], closed);
+      const { costs } = tree.grow([root], closed);
       toNearest[farthest] = 0;
       for (let node = 0; node < size; node++) {
         const units = Math.min(MOST_UNITS, Math.round(costs[node] * UNITS_PER_COST));

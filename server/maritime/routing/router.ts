@@ -27,7 +27,7 @@ export interface SeaRouter {
   route(from: LatLon, to: LatLon, restrictions?: Restrictions): SeaRoute | null;
   /** Throws a refusal that says why when there is no route. */
   alternatives(from: LatLon, to: LatLon, restrictions?: Restrictions): Alternatives;
-  /** One search serves every position. Recent searches are kept, so do not hold on to a field. */
+  /** One search serves every position. Recent searches are cached, so release a field after one request. */
   fieldTo(to: LatLon, avoid?: readonly PassageId[]): DistanceField;
 }
 

@@ -1,7 +1,7 @@
 import { OperatorError } from '../../core/errors';
 import { sha256 } from '../../core/http/access';
 import type { Importer } from '../../core/imports';
-import { bunkerImporter } from '../bunkers/importer';
+import { createBunkerImporter } from '../bunkers/importer';
 import { layerImporters } from '../layers/importer';
 import { registerImporter } from '../vessels/importer';
 
@@ -17,7 +17,7 @@ const withoutPrefix = (kind: string) => kind.replace(/^layer:/, '');
 
 const IMPORTERS = new Map<string, Importer>([
   ...layerImporters.map(([kind, importer]) => [withoutPrefix(kind), importer] as const),
-  ['bunkers', bunkerImporter],
+  ['bunkers', createBunkerImporter()],
   ['vessels', registerImporter],
 ]);
 

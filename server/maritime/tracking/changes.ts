@@ -9,7 +9,8 @@ export class FleetChanges {
   readonly unflushed = new Set<TrackedVessel>();
   /** Lists, since a map is too slow for every report. */
   readonly moved: TrackedVessel[] = [];
-  private readonly before: Pick<TrackedVessel, 'fix' | 'kept'>[] = [];
+  private readonly previousFixes: (Fix | null)[] = [];
+  private readonly previousKeptFixes: (Fix | null)[] = [];
 
   constructor(
     readonly roster: Roster,
@@ -45,13 +46,16 @@ export class FleetChanges {
   place(vessel: TrackedVessel, fix: Fix): void {
     if (this.moved.at(vessel.movedSlot) !== vessel) {
       vessel.movedSlot = this.moved.push(vessel) - 1;
-      this.before.push({ fix: vessel.fix, kept: vessel.kept });
+      this.previousFixes.push(vessel.fix);
+      this.previousKeptFixes.push(vessel.kept);
     }
     vessel.fix = fix;
   }
 
   undoMoves(): void {
-    this.before.forEach(({ fix, kept }, index) => resetFix(this.moved[index], fix, kept));
+    this.moved.forEach((vessel, index) =>
+      resetFix(vessel, this.previousFixes[index], this.previousKeptFixes[index]),
+    );
   }
 
   merge(vessel: TrackedVessel, hull: TrackedVessel): void {

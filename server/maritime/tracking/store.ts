@@ -1,5 +1,6 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Db, Transaction } from '../../core/database';
+import { forEachInSlices } from '../../core/timeSlices';
 import { readRecords, RECORD_BYTES, RecordWriter } from '../history/records';
 import { FleetChanges } from './changes';
 import {
@@ -98,10 +99,11 @@ export class FleetStore {
     const fleet = this.roster.all();
     this.movesCost += moved.length + ROW_COST;
     const compact = this.movesCost > 3 * fleet.length + LEAST_COST_TO_COMPACT;
-    const records = new RecordWriter();
-    for (const { key, fix, kept } of compact ? fleet : moved) {
+    const vessels = compact ? fleet : moved;
+    const records = new RecordWriter(vessels.length);
+    await forEachInSlices(vessels, ({ key, fix, kept }) => {
       if (fix) records.add(key, fix, null, fix !== kept);
-    }
+    });
     await insertMoves(tx, revision, records.bytes());
     if (!compact) return;
     await deleteMovesBefore(tx, revision);

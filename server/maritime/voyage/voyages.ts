@@ -9,7 +9,7 @@ import { calculateEta, type Eta } from './eta';
 import { Habits } from './habits';
 import { isDependable, predictDestination, type PredictedPort } from './prediction';
 import { Reckoning } from './reckoning';
-import { createFieldWayFinder, type Way, type WayFinder } from './way';
+import { type Way, type WayFinder, withFieldWayFinder } from './way';
 
 /** The nearest ships get a route each, so their ETA is the one that their own screen shows. */
 const ROUTED_ARRIVALS = 10;
@@ -71,12 +71,14 @@ class Voyages {
   boundFor(locode: string): Arrival[] {
     const port = this.services.ports.find(locode);
     if (!port) return [];
-    const bulk = { port, finder: createFieldWayFinder(this.services.router, port) };
-    return this.findCandidateVessels(port).flatMap((vessel, index) => {
-      const { predicted, eta } = this.forecast(vessel, index < ROUTED_ARRIVALS ? undefined : bulk);
-      if (predicted?.port !== port || !isDependable(predicted) || !eta) return [];
-      return { ...eta, vessel, predicted: predicted.basis !== 'reported' };
-    });
+    return withFieldWayFinder(this.services.router, port, finder =>
+      this.findCandidateVessels(port).flatMap((vessel, index) => {
+        const bulk = index < ROUTED_ARRIVALS ? undefined : { port, finder };
+        const { predicted, eta } = this.forecast(vessel, bulk);
+        if (predicted?.port !== port || !isDependable(predicted) || !eta) return [];
+        return Object.assign(eta, { vessel, predicted: predicted.basis !== 'reported' });
+      }),
+    );
   }
 
   private getCandidateLocodes(vessel: LiveVessel): string[] {

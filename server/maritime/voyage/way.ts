@@ -47,15 +47,21 @@ export const byRoute =
     return { distanceNm: route.distanceNm, courseDeg: bearingDeg(from, ahead), via: route.via };
   };
 
-/** Cheaper than `byRoute` for many ships bound for `destination`. Use it for one request only. */
-export function createFieldWayFinder(router: SeaRouter, destination: LatLon): WayFinder {
+/** Runs `work` with a finder that is cheaper than `byRoute` for many ships bound for `destination`. */
+export function withFieldWayFinder<Result>(
+  router: SeaRouter,
+  destination: LatLon,
+  work: (finder: WayFinder) => Result,
+): Result {
   const fieldsByAvoided = new Map<string, DistanceField>();
-  return (from, _to, ship, avoid) => {
+  const result = work((from, _to, ship, avoid) => {
     const key = avoid.join();
     const field = fieldsByAvoided.get(key) ?? router.fieldTo(destination, avoid);
     fieldsByAvoided.set(key, field);
     return field.wayFrom(from, ship);
-  };
+  });
+  fieldsByAvoided.forEach(field => field.release());
+  return result;
 }
 
 /** The shortest way, unless her course shows that she is going round a canal or strait. */

@@ -6,6 +6,7 @@ import type {
   NewField,
 } from '../../../domain/fields';
 import { foldName } from '../../../domain/text';
+import { idSchema } from '../../../domain/input';
 import { type Db, execute, row, rows, type Transaction } from '../../core/database';
 import type { Member } from '../../core/http/access';
 
@@ -98,6 +99,18 @@ export async function valuesOf(db: Db, teamId: string, subjectIds?: string[]) {
     [teamId, subjectIds],
   );
   return new Map(found.map(({ id, values }) => [id, values]));
+}
+
+/** One field's values, by subject id. */
+export async function selectFieldValues(db: Db, teamId: string, fieldId: string) {
+  if (!idSchema.safeParse(fieldId).success) return new Map<string, FieldValue>();
+  const { entries } = await row<{ entries: [string, FieldValue][] }>(
+    db,
+    `SELECT coalesce(json_agg(json_build_array(subject_id, value)), '[]') AS entries
+     FROM field_values WHERE team_id = $1 AND field_id = $2`,
+    [teamId, fieldId],
+  );
+  return new Map(entries);
 }
 
 export interface ValueTest {

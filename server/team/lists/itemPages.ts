@@ -2,41 +2,43 @@ import * as z from 'zod';
 import type { List, ListItem, ListItemsQuery } from '../../../domain/lists';
 import { type Page, PAGE_SIZE } from '../../../domain/paging';
 import { PAGE_LIMIT, readCursor, toPage } from '../../core/paging';
-import { mapInTurns } from '../../core/tables/turns';
+import { sortIndexes } from '../../core/sorting';
+import { mapInSlices } from '../../core/timeSlices';
 import type { Services } from '../../maritime/services';
-import { itemDescriber, sortsByForecast, sortValue } from './items';
+import { itemDescriber } from './items';
 import { requireList } from './lists';
 import { listItems } from './queries';
+import { createSortValueReader } from './sortValues';
 
 const collator = new Intl.Collator('en', { numeric: true });
 
-/** All of a list's ids in the wanted order, with unknown values last whichever the direction. */
-export async function orderedIds(
+/** A list's first `limit` ids in the requested order, with unknown values last in either direction. */
+export async function getOrderedIds(
   services: Services,
   list: List,
   { sort, order }: Pick<ListItemsQuery, 'sort' | 'order'>,
+  limit = Infinity,
 ) {
   const { itemIds = [] } = await requireList(services.db, list.teamId, list.id, true);
-  if (!sort) return itemIds;
-  const describe = await itemDescriber(services, list.teamId, list.type, itemIds);
-  const wanted = { forecast: sortsByForecast(sort) };
-  const valued = await mapInTurns(itemIds, id => ({
-    id,
-    value: sortValue(describe(id, wanted), sort),
-  }));
-  valued.sort(({ value: a }, { value: b }) => {
-    if (a == null || b == null) return Number(a == null) - Number(b == null);
+  if (!sort) return itemIds.slice(0, limit);
+  const values = await mapInSlices(itemIds, await createSortValueReader(services, list, sort));
+  const direction = order === 'desc' ? -1 : 1;
+  const indexes = sortIndexes(values.length, limit, (indexA, indexB) => {
+    const a = values[indexA];
+    const b = values[indexB];
+    if (a === b) return indexA - indexB;
+    if (a === null || b === null) return a === null ? 1 : -1;
     const ascending = typeof a === 'number' ? a - Number(b) : collator.compare(a, String(b));
-    return order === 'desc' ? -ascending : ascending;
+    return direction * ascending || indexA - indexB;
   });
-  return valued.map(({ id }) => id);
+  return indexes.map(index => itemIds[index]);
 }
 
 async function idPage(services: Services, list: List, query: ListItemsQuery) {
   const after = readCursor(query.cursor, z.int().min(0)) ?? 0;
   if (query.sort) {
-    const ids = await orderedIds(services, list, query);
-    return toPage(ids.slice(after, after + PAGE_LIMIT), () => after + PAGE_SIZE);
+    const ids = await getOrderedIds(services, list, query, after + PAGE_LIMIT);
+    return toPage(ids.slice(after), () => after + PAGE_SIZE);
   }
   const { items, next } = toPage(
     await listItems(services.db, list.id, after),
@@ -52,5 +54,5 @@ export async function itemPage(
 ): Promise<Page<ListItem>> {
   const { items: ids, next } = await idPage(services, list, query);
   const describe = await itemDescriber(services, list.teamId, list.type, ids);
-  return { items: await mapInTurns(ids, id => describe(id, query)), next };
+  return { items: await mapInSlices(ids, id => describe(id, query)), next };
 }

@@ -1,8 +1,4 @@
 import type { ListItem, ListType } from '../../../domain/lists';
-import { countryName } from '../../../domain/ports/countries';
-import { FIELD_PARAM_PREFIX } from '../../../domain/vessels/filters';
-import { VESSEL_SORTS, vesselSortValue } from '../../../domain/vessels/search';
-import { loadLabel } from '../../../domain/vessels/vessel';
 import type { Services } from '../../maritime/services';
 import { describeVessel } from '../../maritime/vessels/describe';
 import { loadConditionOf } from '../../maritime/voyage/load';
@@ -34,18 +30,4 @@ export async function itemDescriber(
       ...(forecast && recentForecast(services, vessel)),
     };
   };
-}
-
-export const sortsByForecast = (key: string): boolean => key === 'destination' || key === 'eta';
-
-export function sortValue(item: ListItem, key: string) {
-  const { vessel, port, fields } = item;
-  if (key.startsWith(FIELD_PARAM_PREFIX)) return fields[key.slice(FIELD_PARAM_PREFIX.length)];
-  if (port && key === 'country') return countryName(port.country);
-  if (port) return key === 'locode' ? port.locode : port.name;
-  if (key === 'destination') return item.predictedDestName;
-  if (key === 'eta') return item.etaPredicted;
-  if (key === 'load') return loadLabel(item.loadCondition);
-  const known = VESSEL_SORTS.find(sort => sort === key);
-  return vessel && known && vesselSortValue(vessel, known);
 }

@@ -2,11 +2,11 @@ import { LRUCache } from 'lru-cache';
 import type { List } from '../../../domain/lists';
 import type { ListLayer } from '../../../domain/map/vesselMarkers';
 import type { Cover } from '../../../domain/map/viewport';
+import { gzipJson } from '../../core/http/gzip';
 import { JsonWriter } from '../../core/jsonWriter';
 import type { FleetSnapshot } from '../../maritime/markers/fleetSnapshot';
 import { isPositionCovered } from '../../maritime/markers/pointGrid';
 import { portMarker } from '../../maritime/markers/portMarkers';
-import { ResponseCache } from '../../maritime/markers/responseCache';
 import type { Services } from '../../maritime/services';
 import { LIST_CHANGED } from '../lists/lists';
 import { listsOnMap } from '../lists/queries';
@@ -17,10 +17,7 @@ export function createListMarkers(services: Services, snapshot: FleetSnapshot) {
   const writer = new JsonWriter();
   const teams = new LRUCache({
     max: 1000,
-    memoMethod: (teamId: string) => ({
-      lists: listsOnMap(db, teamId),
-      responses: new ResponseCache(),
-    }),
+    memoMethod: (teamId: string) => listsOnMap(db, teamId),
   });
   signals.on(LIST_CHANGED, detail => {
     if (detail === undefined) teams.clear();
@@ -68,14 +65,11 @@ export function createListMarkers(services: Services, snapshot: FleetSnapshot) {
   }
 
   return async (teamId: string, cover: Cover): Promise<Buffer> => {
-    const team = teams.memo(teamId);
-    const lists = await team.lists.catch(error => {
+    const lists = await teams.memo(teamId).catch(error => {
       teams.delete(teamId);
       throw error;
     });
     snapshot.updateIfExpired(now());
-    return team.responses.getGzipped(snapshot.updatedAt, cover, () =>
-      serializeResponse(lists, cover),
-    );
+    return gzipJson(serializeResponse(lists, cover));
   };
 }

@@ -1,20 +1,14 @@
-import type { ZodType } from 'zod';
 import { portMarkersSchema } from '../../../domain/map/portMarkers';
 import { fleetMarkersSchema, listMarkersSchema } from '../../../domain/map/vesselMarkers';
 import { coverOf, viewportSchema } from '../../../domain/map/viewport';
-import { type Route, route } from '../../core/http/route';
+import { JSON_TYPE, sendGzipped, withResponseSchema } from '../../core/http/gzip';
+import { route } from '../../core/http/route';
 import type { Feature } from '../../core/services';
-import { sendGzipped } from '../../maritime/basemap/gzipped';
 import { createFleetMarkers } from '../../maritime/markers/fleetMarkers';
 import { FleetSnapshot } from '../../maritime/markers/fleetSnapshot';
 import { createPortMarkers } from '../../maritime/markers/portMarkers';
 import type { Services } from '../../maritime/services';
 import { createListMarkers } from './listMarkers';
-
-const JSON_TYPE = 'application/json';
-
-/** Describes an answer that the handler sends already packed. */
-const answering = (answer: ZodType, packed: Route): Route => ({ ...packed, answer });
 
 export function mapFeature(services: Services): Feature {
   const snapshot = new FleetSnapshot(services.vesselIndex);
@@ -23,7 +17,7 @@ export function mapFeature(services: Services): Feature {
   const portMarkers = createPortMarkers(services.ports);
 
   const routes = [
-    answering(
+    withResponseSchema(
       fleetMarkersSchema,
       route(
         'GET /map/vessels',
@@ -39,7 +33,7 @@ export function mapFeature(services: Services): Feature {
       ),
     ),
 
-    answering(
+    withResponseSchema(
       listMarkersSchema,
       route(
         'GET /map/lists',

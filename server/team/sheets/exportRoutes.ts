@@ -4,14 +4,14 @@ import { vesselSearchSchema } from '../../../domain/vessels/search';
 import { vesselParamsSchema, vesselTitle } from '../../../domain/vessels/vessel';
 import { type Route, route } from '../../core/http/route';
 import { sendCsv } from '../../core/tables';
-import { inTurns } from '../../core/tables/turns';
+import { streamInSlices } from '../../core/timeSlices';
 import { describeTrack, trackWindowSchema } from '../../maritime/history/describe';
 import type { Services } from '../../maritime/services';
 import { describeVessel, requireVessel } from '../../maritime/vessels/describe';
 import { inOrder } from '../../maritime/vessels/order';
 import { selectSlots } from '../../maritime/vessels/select';
 import { listFields } from '../fields/queries';
-import { orderedIds } from '../lists/itemPages';
+import { getOrderedIds } from '../lists/itemPages';
 import { itemDescriber } from '../lists/items';
 import { requireList } from '../lists/lists';
 import { itemColumns, TRACK_COLUMNS } from './csvColumns';
@@ -36,9 +36,9 @@ export function exportRoutes(services: Services): Route[] {
       async ({ caller, params, query, response }) => {
         const list = await requireList(db, caller.teamId, params.id);
         const columns = itemColumns(list.type, await listFields(db, caller.teamId, list.type));
-        const ids = await orderedIds(services, list, query);
+        const ids = await getOrderedIds(services, list, query);
         const describe = await itemDescriber(services, caller.teamId, list.type, ids);
-        await sendCsv(response, list.name, columns, inTurns(ids, describe));
+        await sendCsv(response, list.name, columns, streamInSlices(ids, describe));
       },
     ),
 
@@ -56,7 +56,7 @@ export function exportRoutes(services: Services): Route[] {
         const selection = await selectSlots(services, teamId, query);
         const { sort, order } = query;
         const found = inOrder(services.vesselIndex, selection, { sort, order, now: now() });
-        const rows = inTurns(found, ({ vessel }) => describe(vessel.id, NO_FORECAST));
+        const rows = streamInSlices(found, ({ vessel }) => describe(vessel.id, NO_FORECAST));
         await sendCsv(response, 'Vessels', itemColumns('vessel', fields, NO_FORECAST), rows);
       },
     ),

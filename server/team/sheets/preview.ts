@@ -7,7 +7,7 @@ import {
 } from '../../../domain/sheets';
 import { invalid } from '../../core/errors';
 import { AmbiguityError } from '../../core/tables/spelling';
-import { mapInTurns } from '../../core/tables/turns';
+import { mapInSlices } from '../../core/timeSlices';
 import type { Services } from '../../maritime/services';
 import { listFields } from '../fields/queries';
 import type { Entry, Match, Naming } from './entries';
@@ -19,7 +19,7 @@ const MOST_UNPACKED_BYTES = 5 * SHEET_LIMIT_MB * 2 ** 20;
 const MATCHERS = { vessel: vesselMatcher, port: portMatcher };
 
 const matchAll = (entries: Entry[], match: (naming: Naming) => Match): Promise<PreviewRow[]> =>
-  mapInTurns(entries, ({ row, naming, values }) => {
+  mapInSlices(entries, ({ row, naming, values }) => {
     const text = Object.values(naming).filter(Boolean).join(' · ');
     return { row, text, ...match(naming), values };
   });

@@ -2,7 +2,11 @@ import { expect, test } from '@playwright/test';
 import fc from 'fast-check';
 import { momentAt, stretchesOf, withTimes } from '../../../domain/map/replay';
 import { coverOf, snapViewport, viewportSchema } from '../../../domain/map/viewport';
-import { covers, PointGrid, squaresOf } from '../../../server/maritime/markers/pointGrid';
+import {
+  isPositionCovered,
+  PointGrid,
+  squaresOf,
+} from '../../../server/maritime/markers/pointGrid';
 import { boundsInView, cameraFromText, cameraShowing, isWithin } from '../../../src/map/camera';
 import { boundsOf, lineShape, pointShape, unwrapped } from '../../../src/map/shapes';
 
@@ -22,8 +26,8 @@ test('whatever is on the screen is in the squares that the app asks the server f
     const inside = share => 0.001 + 0.998 * share;
     const lon = ((west + inside(x) * (east - west) + 180 + 3600) % 360) - 180;
     const ship = { lat: south + inside(y) * (north - south), lon };
-    const grid = new PointGrid([ship], [0]);
-    expect(covers(cover, ship)).toBe(true);
+    const grid = PointGrid.from([ship], () => 0);
+    expect(isPositionCovered(ship, cover)).toBe(true);
     expect(squaresOf(cover).flatMap(square => grid.thin(square, 5))).toEqual([0]);
   });
 });
@@ -34,7 +38,7 @@ test('ships on 180° and at the poles are in the world view', () => {
     { lat: -90, lon: -180 },
     { lat: 0, lon: 179.99999 },
   ];
-  const grid = new PointGrid(ships, [0, 1, 2]);
+  const grid = PointGrid.from(ships, () => 0);
   const squares = squaresOf(coverOf(viewportSchema.parse({})));
   expect(squares.flatMap(square => grid.thin(square, 5)).sort()).toEqual([0, 1, 2]);
 });

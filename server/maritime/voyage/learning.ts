@@ -26,17 +26,12 @@ export function learnHabits(
 
   signals.on(HISTORY_IMPORTED, () => learnedAt.clear());
 
-  async function processBatch() {
-    if (nextIndex >= fleet.all().length) nextIndex = 0;
-    const batch = fleet.all().slice(nextIndex, nextIndex + BATCH_SIZE);
-    nextIndex += BATCH_SIZE;
-    for (const vessel of batch) destinationIndex.indexVessel(vessel);
-    const changed = batch.filter(vessel => stampOf(vessel) !== learnedAt.get(vessel.key));
-    if (changed.length === 0) return;
+  function getChangedStamps(vessels: LiveVessel[]) {
+    const changed = vessels.filter(vessel => stampOf(vessel) !== learnedAt.get(vessel.key));
+    return new Map(changed.map(vessel => [vessel.key, stampOf(vessel)]));
+  }
 
-    const stampsByKey = new Map(changed.map(vessel => [vessel.key, stampOf(vessel)]));
-    // The in-memory state can be ahead of `port_calls` until the tracker commits.
-    await waitForFleetWriter(db);
+  async function loadHabits(stampsByKey: Map<number, number | undefined>) {
     for (const { key, locodes } of await recentPorts(db, [...stampsByKey.keys()])) {
       const vessel = fleet.byKey(key);
       if (!vessel) continue;
@@ -45,15 +40,28 @@ export function learnHabits(
     }
   }
 
+  async function processBatch() {
+    if (nextIndex >= fleet.all().length) nextIndex = 0;
+    const batch = fleet.all().slice(nextIndex, nextIndex + BATCH_SIZE);
+    nextIndex += BATCH_SIZE;
+    for (const vessel of batch) destinationIndex.indexVessel(vessel);
+    const stampsByKey = getChangedStamps(batch);
+    if (stampsByKey.size === 0) return;
+    // The in-memory state can be ahead of `port_calls` until the tracker commits.
+    await waitForFleetWriter(db);
+    await loadHabits(stampsByKey);
+  }
+
   function processBatchUnlessBusy() {
     runningBatch ??= processBatch()
       .catch(err => log.warn({ err }, 'port calls could not be read'))
       .finally(() => (runningBatch = undefined));
-    return runningBatch;
   }
 
   return {
-    start() {
+    async start() {
+      // The tracker has not started, so the fleet in memory is committed and no lock is needed.
+      await loadHabits(getChangedStamps(fleet.all().slice(0, BATCH_SIZE)));
       timer = setInterval(processBatchUnlessBusy, TICK_INTERVAL_MS);
     },
     async stop() {

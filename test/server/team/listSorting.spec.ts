@@ -44,6 +44,8 @@ test('a descending sort keeps ties in list order and unknown values last', async
   expect(await getSortedMmsis(roadstead, 'sort=loaM&order=desc')).toEqual(getMmsis(expected));
 });
 
-test('a sort by a malformed field id keeps the list order', async ({ roadstead }) => {
-  expect(await getSortedMmsis(roadstead, 'sort=field.x')).toEqual(getMmsis(REPORTS));
+test('a sort by a field id that is no UUID keeps the list order', async ({ roadstead }) => {
+  expect(await getSortedMmsis(roadstead, `sort=field.${'-'.repeat(36)}`)).toEqual(
+    getMmsis(REPORTS),
+  );
 });

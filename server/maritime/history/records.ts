@@ -65,16 +65,16 @@ export class RecordWriter {
   }
 }
 
-/** Visits each record in the order written, or only those of one key. */
+/** Visits each record in the order written, or only those whose key passes `filter`. */
 export function readRecords(
   bytes: Buffer,
   visit: (key: number, fix: TrackFix, thinnedOut: boolean) => void,
-  onlyKey?: number,
+  filter?: (key: number) => boolean,
 ): void {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   for (let offset = 0; offset < bytes.length; offset += RECORD_BYTES) {
     const key = view.getInt32(offset + KEY, true);
-    if (onlyKey !== undefined && key !== onlyKey) continue;
+    if (filter && !filter(key)) continue;
     const flags = view.getUint8(offset + FLAGS);
     const fix = {
       at: view.getFloat64(offset + AT, true),

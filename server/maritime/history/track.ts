@@ -36,7 +36,12 @@ export async function readTrack(db: Db, key: number, from: number, to: number) {
   const add = (fix: TrackFix) => fix.at >= from && fix.at <= to && fixes.push(fix);
   for (const part of await selectHistory(db, key, dayOf(from), dayOf(to))) {
     if (part.packed) unpackTrack(part.bytes).forEach(add);
-    else readRecords(part.bytes, (_, fix) => add(fix), part.key);
+    else
+      readRecords(
+        part.bytes,
+        (_, fix) => add(fix),
+        key => key === part.key,
+      );
   }
   return inOrder(fixes).filter((fix, index, track) => !isSpike(fix, index, track));
 }

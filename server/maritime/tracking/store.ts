@@ -3,6 +3,7 @@ import type { Db, Transaction } from '../../core/database';
 import { forEachInSlices } from '../../core/timeSlices';
 import { readRecords, RECORD_BYTES, RecordWriter } from '../history/records';
 import { FleetChanges } from './changes';
+import type { Fix } from './liveVessel';
 import {
   deleteMovesBefore,
   type Head,
@@ -129,15 +130,23 @@ export class FleetStore {
     let after = this.revision;
     for (let isFull = true; isFull;) {
       const page = await selectMovesAfter(db, after, MOVES_PER_PAGE);
-      for (const { revision, records } of page) {
-        after = revision;
-        this.movesCost += records.length / RECORD_BYTES + ROW_COST;
-        readRecords(records, (key, fix, thinnedOut) => {
-          const vessel = this.roster.byOwnKey(key);
-          if (vessel) resetFix(vessel, fix, thinnedOut ? null : fix);
-        });
-      }
+      this.applyMoves(page.map(({ records }) => records));
+      after = page.at(-1)?.revision ?? after;
       isFull = page.length === MOVES_PER_PAGE;
+    }
+  }
+
+  /** Reads the newest revision first, so that superseded positions are never decoded. */
+  private applyMoves(revisions: Buffer[]): void {
+    const movedKeys = new Set<number>();
+    const applyMove = (key: number, fix: Fix, thinnedOut: boolean) => {
+      movedKeys.add(key);
+      const vessel = this.roster.byOwnKey(key);
+      if (vessel) resetFix(vessel, fix, thinnedOut ? null : fix);
+    };
+    for (const records of revisions.toReversed()) {
+      this.movesCost += records.length / RECORD_BYTES + ROW_COST;
+      readRecords(records, applyMove, key => !movedKeys.has(key));
     }
   }
 

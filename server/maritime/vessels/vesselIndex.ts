@@ -1,5 +1,5 @@
 import { foldName } from '../../../domain/text';
-import { RANGES } from '../../../domain/vessels/filters';
+import type { VesselSort } from '../../../domain/vessels/search';
 import type { LoadCondition } from '../../../domain/voyage/state';
 import type { Fleet } from '../tracking/fleet';
 import type { LiveVessel } from '../tracking/liveVessel';
@@ -8,6 +8,11 @@ import { SignatureTable } from './signatures';
 
 const ALPHABET = ' 0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 const KEY_LETTERS = 10;
+const SPACE = 0x20;
+/** The index in `ALPHABET` of each ASCII code. Folded text has no other ASCII characters. */
+const DIGITS = Array.from({ length: 128 }, (_, code) =>
+  ALPHABET.indexOf(String.fromCharCode(code)),
+);
 
 /** The first ten letters of a text as a number that sorts as they do; NaN for no text. */
 export function textKey(text: string | null): number {
@@ -15,8 +20,8 @@ export function textKey(text: string | null): number {
   const folded = foldName(text);
   let key = 0;
   for (let at = 0; at < KEY_LETTERS; at++) {
-    const digit = ALPHABET.indexOf(folded[at] ?? ' ');
-    key = key * (ALPHABET.length + 1) + (digit < 0 ? ALPHABET.length : digit);
+    const code = at < folded.length ? folded.charCodeAt(at) : SPACE;
+    key = key * (ALPHABET.length + 1) + (code < DIGITS.length ? DIGITS[code] : ALPHABET.length);
   }
   return key;
 }
@@ -41,9 +46,7 @@ function getFoldedNames({ particulars, name, formerNames }: LiveVessel): string[
   return names.filter((known, index) => names.indexOf(known) === index).map(foldName);
 }
 
-const CATEGORY_COLUMNS = ['flag', 'segment', 'subSegment'] as const;
-type Column =
-  (typeof CATEGORY_COLUMNS)[number] | (typeof RANGES)[number]['property'] | 'imo' | 'name';
+type Column = Exclude<VesselSort, 'status'>;
 
 /**
  * The fleet's particulars in columns, in which each vessel has one slot. Reading a column of
@@ -94,12 +97,18 @@ export class VesselIndex {
     this.slots.set(id, slot);
     this.vessels[slot] = vessel;
 
-    this.columns.imo[slot] = vessel.imo ?? NaN;
-    for (const { property } of RANGES) this.columns[property][slot] = particulars[property] ?? NaN;
-    this.columns.name[slot] = textKey(particulars.name);
-    for (const column of CATEGORY_COLUMNS) {
-      this.columns[column][slot] = getCategoryKey(particulars[column]);
-    }
+    // Written out in full: computed property names make indexing a fleet much slower.
+    const { columns } = this;
+    columns.imo[slot] = vessel.imo ?? NaN;
+    columns.name[slot] = textKey(particulars.name);
+    columns.flag[slot] = getCategoryKey(particulars.flag);
+    columns.segment[slot] = getCategoryKey(particulars.segment);
+    columns.subSegment[slot] = getCategoryKey(particulars.subSegment);
+    columns.loaM[slot] = particulars.loaM ?? NaN;
+    columns.beamM[slot] = particulars.beamM ?? NaN;
+    columns.draftM[slot] = particulars.draftM ?? NaN;
+    columns.yearBuilt[slot] = particulars.yearBuilt ?? NaN;
+    columns.dwt[slot] = particulars.dwt ?? NaN;
     this.loadConditions[slot] = loadConditionOf(vessel);
     this.typeIsRegistered[slot] = vessel.register?.subSegment !== undefined;
 

@@ -4,20 +4,23 @@ import { floatShadow, radius, READING_WIDTH, space, themedStyles } from '../../s
 
 interface Props extends Pick<ViewProps, 'style' | 'onLayout'> {
   children: ReactNode;
+  /** Stays visible while the rest scrolls. */
+  footer?: ReactNode;
 }
 
 /** Goes below a map, whose last strip it overlaps with its rounded top. Scrolls when it is tall. */
-export function BottomCard({ children, style, onLayout }: Props) {
+export function BottomCard({ children, footer, style, onLayout }: Props) {
   const styles = useStyles();
   return (
     <View style={[styles.card, style]} onLayout={onLayout}>
       <ScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.column, styles.content, !!footer && styles.aboveFooter]}
       >
         {children}
       </ScrollView>
+      {!!footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
     </View>
   );
 }
@@ -35,12 +38,14 @@ const useStyles = themedStyles(palette => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: palette.card,
   },
-  content: {
+  column: {
     width: '100%',
     maxWidth: READING_WIDTH,
     alignSelf: 'center',
     gap: space.md,
     paddingHorizontal: space.gutter,
-    paddingVertical: space.lg,
   },
+  content: { paddingVertical: space.lg },
+  aboveFooter: { paddingBottom: space.xs },
+  footer: { paddingTop: space.sm, paddingBottom: space.lg },
 }));

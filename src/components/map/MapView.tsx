@@ -12,10 +12,14 @@ import { authHeaders } from '../../services/http';
 import { usePlatform } from '../../services/platform';
 import { space } from '../../styles';
 import { Column } from '../common';
-import { Disc } from './Disc';
+import { Disc, DISC_SIZE } from './Disc';
 import { MapFooter } from './MapFooter';
 import type { MapCamera } from './useMapCamera';
 import { useMapStyle } from './useMapStyle';
+
+const ZOOM_BOTTOM = space.lg + space.xs;
+/** A shorter strip of map would clip the zoom discs. */
+const MIN_HEIGHT_FOR_ZOOM = ZOOM_BOTTOM + 2 * DISC_SIZE + space.sm;
 
 interface Props extends Pick<
   MapCanvasProps,
@@ -46,6 +50,7 @@ export function MapView(props: Props) {
   const view = `centred on ${formatLatLon(position)} at zoom ${position.zoom.toFixed(2)}`;
   const [drawnView, setDrawnView] = useState<string>();
   const onDrawn = useCallback(() => setDrawnView(loading ? undefined : view), [loading, view]);
+  const hasRoomForZoom = camera.size.height - (padding?.bottom ?? 0) >= MIN_HEIGHT_FOR_ZOOM;
   const zoomBy = (step: number) =>
     camera.moveTo({ ...position, zoom: clampZoom(position.zoom + step) });
 
@@ -73,15 +78,17 @@ export function MapView(props: Props) {
       </View>
       <View style={[StyleSheet.absoluteFill, styles.controls, padding]}>
         <MapFooter camera={position} attribution={attribution} />
-        <Column gap="sm" style={styles.zoom}>
-          <Disc
-            label="Zoom in"
-            icon="plus"
-            disabled={position.zoom >= ZOOM_RANGE.maxZoom}
-            onPress={() => zoomBy(1)}
-          />
-          <Disc label="Zoom out" icon="minus" onPress={() => zoomBy(-1)} />
-        </Column>
+        {hasRoomForZoom && (
+          <Column gap="sm" style={styles.zoom}>
+            <Disc
+              label="Zoom in"
+              icon="plus"
+              disabled={position.zoom >= ZOOM_RANGE.maxZoom}
+              onPress={() => zoomBy(1)}
+            />
+            <Disc label="Zoom out" icon="minus" onPress={() => zoomBy(-1)} />
+          </Column>
+        )}
       </View>
       {children}
     </View>
@@ -91,5 +98,5 @@ export function MapView(props: Props) {
 const styles = StyleSheet.create({
   map: { flex: 1, overflow: 'hidden' },
   controls: { pointerEvents: 'box-none' },
-  zoom: { position: 'absolute', right: space.md, bottom: space.lg + space.xs },
+  zoom: { position: 'absolute', right: space.md, bottom: ZOOM_BOTTOM },
 });

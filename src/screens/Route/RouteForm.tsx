@@ -57,10 +57,8 @@ function VesselField({ plan: { form, vessel } }: Pick<Props, 'plan'>) {
   );
 }
 
-export function RouteForm({ plan, query }: Props) {
+export function RouteForm({ plan }: Pick<Props, 'plan'>) {
   const { form, values, vessel } = plan;
-  const offline = !useReachable() || isUnreachable(query.error);
-  const refused = !!query.error && !offline && !query.isFetching;
   // Shown at once, since no further digit mends a speed that is out of range.
   const speedError = values.speedKn
     ? speedSchema.safeParse(values.speedKn).error?.issues[0].message
@@ -104,6 +102,16 @@ export function RouteForm({ plan, query }: Props) {
         />
       </Inline>
       <RouteOptions plan={plan} />
+    </>
+  );
+}
+
+/** The Calculate button, with the reason for a failure above it. */
+export function RouteSubmit({ plan: { form }, query }: Props) {
+  const offline = !useReachable() || isUnreachable(query.error);
+  const refused = !!query.error && !offline && !query.isFetching;
+  return (
+    <>
       {offline && (
         <Notice
           tone="warning"

@@ -7,7 +7,7 @@ import { OverlayMap } from '../../components/map/OverlayMap';
 import { Screen } from '../../components/Screen';
 import { useRouteQuery } from '../../store/routesApi';
 import { InSidePanel, PANEL_WIDTH, space, themedStyles, usePalette, useWide } from '../../styles';
-import { RouteForm } from './RouteForm';
+import { RouteForm, RouteSubmit } from './RouteForm';
 import { RouteResults } from './RouteResults';
 import { endShapes, variantShapes } from './routeShapes';
 import { usePort, useRoutePlan } from './useRoutePlan';
@@ -46,8 +46,9 @@ export function RouteScreen() {
   const content = result ? (
     <RouteResults {...{ plan, result, heading, chosen }} onChoose={choose} />
   ) : (
-    <RouteForm plan={plan} query={query} />
+    <RouteForm plan={plan} />
   );
+  const submit = !result && <RouteSubmit plan={plan} query={query} />;
 
   return (
     <Screen fill title="Route calculator" subtitle={heading}>
@@ -59,7 +60,10 @@ export function RouteScreen() {
             style={styles.panel}
             contentContainerStyle={styles.content}
           >
-            <InSidePanel value>{content}</InSidePanel>
+            <InSidePanel value>
+              {content}
+              {submit}
+            </InSidePanel>
           </ScrollView>
         )}
         <View style={styles.fill}>
@@ -72,7 +76,7 @@ export function RouteScreen() {
           />
         </View>
         {!wide && (
-          <BottomCard key={step} style={!result && styles.formCard}>
+          <BottomCard key={step} footer={submit} style={!result && styles.formCard}>
             {content}
           </BottomCard>
         )}

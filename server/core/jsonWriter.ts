@@ -8,6 +8,20 @@ const MAX_NUMBER_BYTES = 12;
 const WORD_BYTES = 4;
 const MAX_BYTES_PER_CODE_UNIT = 3;
 
+export interface JsonFragment {
+  words: Int32Array;
+  byteCount: number;
+}
+
+/** Encodes a constant once, for `writeFragment`. */
+export function encodeFragment(json: string): JsonFragment {
+  const writer = new JsonWriter(json.length);
+  writer.writeJson(json);
+  const words = new Int32Array(Math.ceil(writer.length / WORD_BYTES));
+  writer.copyToWords(words, 0, 0);
+  return { words, byteCount: writer.length };
+}
+
 /** Writes JSON as UTF-8 with no intermediate strings, for responses that are mostly numbers. */
 export class JsonWriter {
   length = 0;
@@ -19,7 +33,7 @@ export class JsonWriter {
     this.view = new DataView(this.bytes.buffer);
   }
 
-  /** For punctuation and keys. `text` must be ASCII, and is not escaped. */
+  /** For short text. `text` must be ASCII, and is not escaped. */
   writeAscii(text: string): void {
     const bytes = this.reserve(text.length);
     const { length } = this;
@@ -28,7 +42,12 @@ export class JsonWriter {
     this.length = length + text.length;
   }
 
-  /** For the output of `JSON.stringify`. */
+  /** Several times faster than `writeAscii` for more than a few characters. */
+  writeFragment({ words, byteCount }: JsonFragment): void {
+    this.writeWords(words, 0, byteCount);
+  }
+
+  /** For any text that is already JSON, such as the output of `JSON.stringify`. */
   writeJson(json: string): void {
     this.length += this.reserve(MAX_BYTES_PER_CODE_UNIT * json.length).write(json, this.length);
   }
@@ -39,7 +58,7 @@ export class JsonWriter {
     let units = Math.round(value * POWERS_OF_TEN[maxDecimals]) | 0;
     if (units < 0) {
       bytes[this.length++] = MINUS;
-      units = -units;
+      units = -units | 0;
     }
     let decimals = maxDecimals;
     for (; decimals > 0 && units % 10 === 0; decimals--) units = (units / 10) | 0;

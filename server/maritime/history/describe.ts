@@ -36,7 +36,7 @@ function chooseWindow(query: TrackWindow, now: number) {
   return { from, to };
 }
 
-const describePoint = (fix: TrackFix, index: number, track: TrackFix[]): TrackPoint => ({
+export const describePoint = (fix: TrackFix, index: number, track: TrackFix[]): TrackPoint => ({
   ts: isoTime(fix.at),
   lat: fix.lat,
   lon: fix.lon,
@@ -47,7 +47,7 @@ const describePoint = (fix: TrackFix, index: number, track: TrackFix[]): TrackPo
   gap: index > 0 && fix.at - track[index - 1].at > GAP_MS,
 });
 
-export async function describeTrack(core: Core, vessel: LiveVessel, window: TrackWindow) {
+export async function readTrackWindow(core: Core, vessel: LiveVessel, window: TrackWindow) {
   const { key, fix, draughtM } = vessel;
   const { from, to } = chooseWindow(window, core.now());
   const track = await readTrack(core.db, key, Math.max(from, firstDayKept(core) * DAY), to);
@@ -55,5 +55,5 @@ export async function describeTrack(core: Core, vessel: LiveVessel, window: Trac
   if (fix && fix.at >= from && fix.at <= to && !track.findLast(kept => isSameFix(kept, fix))) {
     track.splice(track.findLastIndex(kept => kept.at <= fix.at) + 1, 0, { ...fix, draughtM });
   }
-  return track.map(describePoint);
+  return track;
 }

@@ -6,7 +6,7 @@ import type { Feature } from '../../core/services';
 import type { Services } from '../services';
 import { requireVessel } from '../vessels/describe';
 import { tidyHistory } from './archive';
-import { describeTrack, trackWindowSchema } from './describe';
+import { readTrackWindow, trackWindowSchema } from './describe';
 import { serializeTrack } from './trackJson';
 
 export const TIDY_HISTORY = 'tidy_history';
@@ -26,8 +26,8 @@ export function historyFeature(services: Services): Feature {
         },
         async ({ params, query, response }) => {
           const vessel = requireVessel(services.fleet, params.imo);
-          const points = await describeTrack(services, vessel, query);
-          sendGzipped(response, JSON_TYPE, await gzipJson(serializeTrack(points)));
+          const track = await readTrackWindow(services, vessel, query);
+          sendGzipped(response, JSON_TYPE, await gzipJson(serializeTrack(track)));
         },
       ),
     ),

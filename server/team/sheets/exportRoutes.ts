@@ -5,7 +5,7 @@ import { vesselParamsSchema, vesselTitle } from '../../../domain/vessels/vessel'
 import { type Route, route } from '../../core/http/route';
 import { sendCsv } from '../../core/tables';
 import { streamInSlices } from '../../core/timeSlices';
-import { describeTrack, trackWindowSchema } from '../../maritime/history/describe';
+import { describePoint, readTrackWindow, trackWindowSchema } from '../../maritime/history/describe';
 import type { Services } from '../../maritime/services';
 import { describeVessel, requireVessel } from '../../maritime/vessels/describe';
 import { inOrder } from '../../maritime/vessels/order';
@@ -73,7 +73,8 @@ export function exportRoutes(services: Services): Route[] {
       async ({ params, query, response }) => {
         const vessel = requireVessel(services.fleet, params.imo);
         const name = `${vesselTitle(describeVessel(vessel, now()))} track`;
-        await sendCsv(response, name, TRACK_COLUMNS, await describeTrack(services, vessel, query));
+        const track = await readTrackWindow(services, vessel, query);
+        await sendCsv(response, name, TRACK_COLUMNS, track.map(describePoint));
       },
     ),
   ];

@@ -26,7 +26,9 @@ export const RECORD_BYTES = 30;
 
 const COARSE = 1;
 /** A latest position that history does not hold. */
-const THINNED_OUT = 2;
+export const THINNED_OUT = 2;
+/** A jump that awaits confirmation. The record of the same vessel's latest position follows it. */
+export const HELD = 4;
 
 /** Writes fixes of many vessels as plain records of a fixed size. */
 export class RecordWriter {
@@ -38,7 +40,7 @@ export class RecordWriter {
     this.view = new DataView(new ArrayBuffer(RECORD_BYTES * initialCapacity));
   }
 
-  add(key: number, fix: Fix, draughtM: number | null, thinnedOut = false): void {
+  add(key: number, fix: Fix, draughtM: number | null, flags = 0): void {
     if (this.size === this.view.byteLength) this.grow();
     const { view, size: offset } = this;
     view.setInt32(offset + KEY, key, true);
@@ -50,7 +52,7 @@ export class RecordWriter {
     view.setUint16(offset + HEADING, storedUnits(fix.headingDeg, 1), true);
     view.setUint16(offset + DRAUGHT, storedUnits(draughtM, 10), true);
     view.setUint8(offset + STATUS, storedUnits(fix.navStatus, 1));
-    view.setUint8(offset + FLAGS, (fix.coarse ? COARSE : 0) | (thinnedOut ? THINNED_OUT : 0));
+    view.setUint8(offset + FLAGS, (fix.coarse ? COARSE : 0) | flags);
     this.size += RECORD_BYTES;
   }
 
@@ -68,7 +70,7 @@ export class RecordWriter {
 /** Visits each record in the order written, or only those whose key passes `filter`. */
 export function readRecords(
   bytes: Buffer,
-  visit: (key: number, fix: TrackFix, thinnedOut: boolean) => void,
+  visit: (key: number, fix: TrackFix, flags: number) => void,
   filter?: (key: number) => boolean,
 ): void {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
@@ -87,7 +89,7 @@ export function readRecords(
       draughtM: storedValue(view.getUint16(offset + DRAUGHT, true), 10),
       coarse: (flags & COARSE) !== 0,
     };
-    visit(key, fix, (flags & THINNED_OUT) !== 0);
+    visit(key, fix, flags);
   }
 }
 

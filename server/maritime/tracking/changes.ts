@@ -11,6 +11,7 @@ export class FleetChanges {
   readonly moved: TrackedVessel[] = [];
   private readonly previousFixes: (Fix | null)[] = [];
   private readonly previousKeptFixes: (Fix | null)[] = [];
+  private readonly previousHeldFixes: (Fix | null)[] = [];
 
   constructor(
     readonly roster: Roster,
@@ -44,17 +45,20 @@ export class FleetChanges {
   }
 
   place(vessel: TrackedVessel, fix: Fix): void {
-    if (this.moved.at(vessel.movedSlot) !== vessel) {
-      vessel.movedSlot = this.moved.push(vessel) - 1;
-      this.previousFixes.push(vessel.fix);
-      this.previousKeptFixes.push(vessel.kept);
-    }
+    this.markMoved(vessel);
     vessel.fix = fix;
   }
 
+  setHeldFix(vessel: TrackedVessel, held: Fix | null): void {
+    if (vessel.held === held) return;
+    this.markMoved(vessel);
+    vessel.held = held;
+  }
+
   undoMoves(): void {
+    const { previousFixes, previousKeptFixes, previousHeldFixes } = this;
     this.moved.forEach((vessel, index) =>
-      resetFix(vessel, this.previousFixes[index], this.previousKeptFixes[index]),
+      resetFix(vessel, previousFixes[index], previousKeptFixes[index], previousHeldFixes[index]),
     );
   }
 
@@ -63,5 +67,13 @@ export class FleetChanges {
     this.roster.merge(vessel.key, hull.key);
     this.markChanged(vessel);
     this.markChanged(hull);
+  }
+
+  private markMoved(vessel: TrackedVessel): void {
+    if (this.moved.at(vessel.movedSlot) === vessel) return;
+    vessel.movedSlot = this.moved.push(vessel) - 1;
+    this.previousFixes.push(vessel.fix);
+    this.previousKeptFixes.push(vessel.kept);
+    this.previousHeldFixes.push(vessel.held);
   }
 }

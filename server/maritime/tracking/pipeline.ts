@@ -59,12 +59,12 @@ export class Pipeline implements Batch, Corrections {
 
     const { held } = vessel;
     if (held && report.at >= vessel.fix.at) {
-      vessel.held = null;
+      this.changes.setHeldFix(vessel, null);
       if (bearsOut(vessel.fix, held, report)) this.move(vessel, held);
       else this.refuse('jump');
     }
     if (report.at < vessel.fix.at) this.history.add(vessel.key, report, vessel.draughtM);
-    else if (isJump(vessel.fix, report)) vessel.held = report;
+    else if (isJump(vessel.fix, report)) this.changes.setHeldFix(vessel, report);
     else this.move(vessel, report);
   }
 
@@ -102,7 +102,8 @@ export class Pipeline implements Batch, Corrections {
   release(hull: TrackedVessel): TrackedVessel | undefined {
     const { mmsi, fix, lastSure } = hull;
     this.changes.renumber(hull, hull.imo, null);
-    hull.lastSure = hull.held = hull.kept = null;
+    this.changes.setHeldFix(hull, null);
+    hull.lastSure = hull.kept = null;
     if (!fix || !lastSure?.fix || lastSure.fix === fix) return undefined;
     const other = this.changes.create(null, mmsi);
     this.changes.place(other, fix);
@@ -120,7 +121,7 @@ export class Pipeline implements Batch, Corrections {
     const isApart = !!from && !!to && isOutOfReach(from, to);
     if (!to || (from && to.at < from.at && !isApart)) return;
     this.changes.place(hull, to);
-    hull.held = record.held;
+    this.changes.setHeldFix(hull, record.held);
     if (from && from !== hull.kept) this.history.add(hull.key, from, hull.draughtM);
     hull.kept = record.kept;
     if (from && !isApart) this.watcher.onMove?.(hull, from, to, this);

@@ -1,7 +1,7 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Db, Transaction } from '../../core/database';
 import { forEachInSlices } from '../../core/timeSlices';
-import { readRecords, RECORD_BYTES, RecordWriter } from '../history/records';
+import { HELD, readRecords, RECORD_BYTES, RecordWriter, THINNED_OUT } from '../history/records';
 import { FleetChanges } from './changes';
 import type { Fix } from './liveVessel';
 import {
@@ -102,8 +102,11 @@ export class FleetStore {
     const compact = this.movesCost > 3 * fleet.length + LEAST_COST_TO_COMPACT;
     const vessels = compact ? fleet : moved;
     const records = new RecordWriter(vessels.length);
-    await forEachInSlices(vessels, ({ key, fix, kept }) => {
-      if (fix) records.add(key, fix, null, fix !== kept);
+    await forEachInSlices(vessels, ({ key, fix, kept, held }) => {
+      if (!fix) return;
+      // An import can supersede a held jump with a later position.
+      if (held && held.at >= fix.at) records.add(key, held, null, HELD);
+      records.add(key, fix, null, fix === kept ? 0 : THINNED_OUT);
     });
     await insertMoves(tx, revision, records.bytes());
     if (!compact) return;
@@ -139,10 +142,16 @@ export class FleetStore {
   /** Reads the newest revision first, so that superseded positions are never decoded. */
   private applyMoves(revisions: Buffer[]): void {
     const movedKeys = new Set<number>();
-    const applyMove = (key: number, fix: Fix, thinnedOut: boolean) => {
+    let held: Fix | null = null;
+    const applyMove = (key: number, fix: Fix, flags: number) => {
+      if (flags & HELD) {
+        held = fix;
+        return;
+      }
       movedKeys.add(key);
       const vessel = this.roster.byOwnKey(key);
-      if (vessel) resetFix(vessel, fix, thinnedOut ? null : fix);
+      if (vessel) resetFix(vessel, fix, flags & THINNED_OUT ? null : fix, held);
+      held = null;
     };
     for (const records of revisions.toReversed()) {
       this.movesCost += records.length / RECORD_BYTES + ROW_COST;

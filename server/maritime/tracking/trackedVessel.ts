@@ -35,13 +35,13 @@ export interface TrackedVessel extends LiveVessel {
   /** An IMO that she broadcasts although it is another ship's. */
   borrowedImo: number | null;
   mergedInto: number | null;
+  /** A jump that waits for the next report. It is stored with `fix`. */
+  held: Fix | null;
 
   // Not stored.
   /** Her place in `fleet.all()`, and among the moves of the last batch that moved her. */
   slot: number;
   movedSlot: number;
-  /** A jump that waits for the next report. */
-  held: Fix | null;
   /** The last fix that went into history. */
   kept: Fix | null;
   /** Earlier fixes that have the same time as `fix`. */
@@ -118,8 +118,14 @@ export const setBroadcast = (vessel: TrackedVessel, broadcast: Broadcast): void 
   void Object.assign(vessel, broadcast);
 
 /** For a position that did not come through the pipeline, which then starts afresh from it. */
-export function resetFix(vessel: TrackedVessel, fix: Fix | null, kept: Fix | null): void {
+export function resetFix(
+  vessel: TrackedVessel,
+  fix: Fix | null,
+  kept: Fix | null,
+  held: Fix | null,
+): void {
   vessel.fix = fix;
   vessel.kept = kept;
-  vessel.held = vessel.simultaneous = vessel.lastSure = null;
+  vessel.held = held;
+  vessel.simultaneous = vessel.lastSure = null;
 }

@@ -34,7 +34,7 @@ function Movements({ report }: Pick<Props, 'report'>) {
     <Section title="Movements">
       {movementsOf(report).map(({ label, remark, local, utc }, index) => (
         <Card key={index}>
-          <DetailRow label={label} value={local} note={utc} />
+          <DetailRow label={label} value={local} note={utc === local ? undefined : utc} />
           {!!remark && (
             <Inline>
               <Pill label={remark} />

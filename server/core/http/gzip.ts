@@ -1,10 +1,10 @@
 import type { Response } from 'express';
 import { promisify } from 'node:util';
 import { constants, gunzipSync, gzip, gzipSync } from 'node:zlib';
-import type { ZodType } from 'zod';
-import type { Route } from './route';
+import type { Access } from './access';
+import { type Call, type Description, type Method, type Route, route } from './route';
 
-export const JSON_TYPE = 'application/json';
+const JSON_TYPE = 'application/json';
 
 const gzipAsync = promisify(gzip);
 
@@ -17,12 +17,20 @@ export async function gzipJson(json: Buffer): Promise<Buffer> {
   return json.length <= MAX_SYNC_BYTES ? gzipSync(json, options) : gzipAsync(json, options);
 }
 
-/** Documents the schema of a response that the route's handler serializes itself. */
-export const withResponseSchema = (answer: ZodType, route: Route): Route => ({ ...route, answer });
-
-/** Sends a body that was compressed once for many callers. */
+/** Sends a gzipped body, decompressing it for a client that does not accept gzip. */
 export function sendGzipped(response: Response, type: string, body: Buffer): void {
   response.type(type).vary('Accept-Encoding');
   if (response.req.acceptsEncodings('gzip')) response.set('Content-Encoding', 'gzip').send(body);
   else response.send(gunzipSync(body));
+}
+
+/** Like `route`, but the handler returns the JSON of `description.answer` already gzipped. */
+export function gzippedJsonRoute<Needs extends Access, Params, Query, Body>(
+  address: `${Method} /${string}`,
+  description: Description<Needs, Params, Query, Body, unknown>,
+  handler: (call: Call<Needs, Params, Query, Body>) => Promise<Buffer>,
+): Route {
+  return route(address, { ...description, gives: JSON_TYPE }, async call =>
+    sendGzipped(call.response, JSON_TYPE, await handler(call)),
+  );
 }

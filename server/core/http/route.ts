@@ -6,7 +6,13 @@ import type { Access, AccessRule, Callers } from './access';
 export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
 /** A route's description drives its checks, the OpenAPI document and the access test. */
-interface Description<Needs extends Access, Params, Query, Body, Answer> extends AccessRule<Needs> {
+export interface Description<
+  Needs extends Access,
+  Params,
+  Query,
+  Body,
+  Answer,
+> extends AccessRule<Needs> {
   summary: string;
   params?: z.ZodType<Params>;
   query?: z.ZodType<Query>;
@@ -20,7 +26,7 @@ interface Description<Needs extends Access, Params, Query, Body, Answer> extends
   gives?: string;
 }
 
-interface Call<Needs extends Access, Params, Query, Body> {
+export interface Call<Needs extends Access, Params, Query, Body> {
   caller: Callers[Needs];
   params: Params;
   query: Query;

@@ -1,7 +1,6 @@
 import { MAX_TRACK_DAYS, trackSchema } from '../../../domain/vessels/track';
 import { vesselParamsSchema } from '../../../domain/vessels/vessel';
-import { gzipJson, JSON_TYPE, sendGzipped, withResponseSchema } from '../../core/http/gzip';
-import { route } from '../../core/http/route';
+import { gzipJson, gzippedJsonRoute } from '../../core/http/gzip';
 import type { Feature } from '../../core/services';
 import type { Services } from '../services';
 import { requireVessel } from '../vessels/describe';
@@ -13,23 +12,20 @@ export const TIDY_HISTORY = 'tidy_history';
 
 export function historyFeature(services: Services): Feature {
   const routes = [
-    withResponseSchema(
-      trackSchema,
-      route(
-        'GET /vessels/:imo/track',
-        {
-          summary: `A vessel's positions within a window of up to ${MAX_TRACK_DAYS} days, oldest first`,
-          access: 'user',
-          params: vesselParamsSchema,
-          query: trackWindowSchema,
-          gives: JSON_TYPE,
-        },
-        async ({ params, query, response }) => {
-          const vessel = requireVessel(services.fleet, params.imo);
-          const track = await readTrackWindow(services, vessel, query);
-          sendGzipped(response, JSON_TYPE, await gzipJson(serializeTrack(track)));
-        },
-      ),
+    gzippedJsonRoute(
+      'GET /vessels/:imo/track',
+      {
+        summary: `A vessel's positions within a window of up to ${MAX_TRACK_DAYS} days, oldest first`,
+        access: 'user',
+        params: vesselParamsSchema,
+        query: trackWindowSchema,
+        answer: trackSchema,
+      },
+      async ({ params, query }) => {
+        const vessel = requireVessel(services.fleet, params.imo);
+        const track = await readTrackWindow(services, vessel, query);
+        return gzipJson(serializeTrack(track));
+      },
     ),
   ];
   const tidy = { name: TIDY_HISTORY, schedule: '40 0 * * *', run: () => tidyHistory(services) };

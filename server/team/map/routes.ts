@@ -1,7 +1,7 @@
 import { portMarkersSchema } from '../../../domain/map/portMarkers';
 import { fleetMarkersSchema, listMarkersSchema } from '../../../domain/map/vesselMarkers';
 import { coverOf, viewportSchema } from '../../../domain/map/viewport';
-import { JSON_TYPE, sendGzipped, withResponseSchema } from '../../core/http/gzip';
+import { gzippedJsonRoute } from '../../core/http/gzip';
 import { route } from '../../core/http/route';
 import type { Feature } from '../../core/services';
 import { createFleetMarkers } from '../../maritime/markers/fleetMarkers';
@@ -17,35 +17,27 @@ export function mapFeature(services: Services): Feature {
   const portMarkers = createPortMarkers(services.ports);
 
   const routes = [
-    withResponseSchema(
-      fleetMarkersSchema,
-      route(
-        'GET /map/vessels',
-        {
-          summary: 'The vessels in a viewport, thinned where they crowd',
-          access: 'user',
-          cachesSession: true,
-          query: viewportSchema,
-          gives: JSON_TYPE,
-        },
-        async ({ query, response }) =>
-          sendGzipped(response, JSON_TYPE, await fleetMarkers(coverOf(query))),
-      ),
+    gzippedJsonRoute(
+      'GET /map/vessels',
+      {
+        summary: 'The vessels in a viewport, thinned where they crowd',
+        access: 'user',
+        cachesSession: true,
+        query: viewportSchema,
+        answer: fleetMarkersSchema,
+      },
+      ({ query }) => fleetMarkers(coverOf(query)),
     ),
 
-    withResponseSchema(
-      listMarkersSchema,
-      route(
-        'GET /map/lists',
-        {
-          summary: "The team's lists that are map layers, with their items in a viewport",
-          access: 'member',
-          query: viewportSchema,
-          gives: JSON_TYPE,
-        },
-        async ({ caller, query, response }) =>
-          sendGzipped(response, JSON_TYPE, await listMarkers(caller.teamId, coverOf(query))),
-      ),
+    gzippedJsonRoute(
+      'GET /map/lists',
+      {
+        summary: "The team's lists that are map layers, with their items in a viewport",
+        access: 'member',
+        query: viewportSchema,
+        answer: listMarkersSchema,
+      },
+      ({ caller, query }) => listMarkers(caller.teamId, coverOf(query)),
     ),
 
     route(

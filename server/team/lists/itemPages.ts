@@ -22,14 +22,12 @@ export async function getOrderedIds(
   const { itemIds = [] } = await requireList(services.db, list.teamId, list.id, true);
   if (!sort) return itemIds.slice(0, limit);
   const values = await mapInSlices(itemIds, await createSortValueReader(services, list, sort));
-  const direction = order === 'desc' ? -1 : 1;
-  const indexes = sortIndexes(values.length, limit, (indexA, indexB) => {
-    const a = values[indexA];
-    const b = values[indexB];
-    if (a === b) return indexA - indexB;
-    if (a === null || b === null) return a === null ? 1 : -1;
-    const ascending = typeof a === 'number' ? a - Number(b) : collator.compare(a, String(b));
-    return direction * ascending || indexA - indexB;
+  const indexes = sortIndexes(values, {
+    order,
+    limit,
+    compareValues: (a, b) =>
+      typeof a === 'number' ? a - Number(b) : collator.compare(a, String(b)),
+    compareTies: (indexA, indexB) => indexA - indexB,
   });
   return indexes.map(index => itemIds[index]);
 }

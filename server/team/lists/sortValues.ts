@@ -4,14 +4,13 @@ import type { Port } from '../../../domain/ports/port';
 import { FIELD_PARAM_PREFIX } from '../../../domain/vessels/filters';
 import { VESSEL_SORTS, vesselSortValue } from '../../../domain/vessels/search';
 import { loadLabel } from '../../../domain/vessels/vessel';
+import type { SortValue } from '../../core/sorting';
 import type { Services } from '../../maritime/services';
 import type { LiveVessel } from '../../maritime/tracking/liveVessel';
 import { describeVessel } from '../../maritime/vessels/describe';
 import { loadConditionOf } from '../../maritime/voyage/load';
 import { selectFieldValues } from '../fields/queries';
 import { recentForecast } from './forecasts';
-
-type SortValue = string | number | null;
 
 function getPortValue(port: Port, key: string): SortValue {
   if (key === 'country') return countryName(port.country);

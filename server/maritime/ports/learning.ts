@@ -6,7 +6,7 @@ import type { Port } from '../../../domain/ports/port';
 import { isMerchant } from '../../../domain/vessels/segments';
 import { type Db, inTransaction } from '../../core/database';
 import { type Job, queueJob } from '../../core/jobs';
-import { streamInSlices } from '../../core/timeSlices';
+import { mapInSlices } from '../../core/timeSlices';
 import type { Services } from '../services';
 import { type PortDirectory, PORTS_CHANGED } from './directory';
 import { lonNear, mapPoints, mergePolygons, multiPolygon, type Polygons, rounded } from './outline';
@@ -66,11 +66,10 @@ async function learnKind({ db, ports }: Services, kind: CallArea, vesselKeys: nu
     const centre = { lat: (y + 0.5) * cellDegrees, lon: wrapDegrees((x + 0.5) * cellDegrees) };
     return { x, y, owner: ownerOf(ports, centre, portWithinNm) };
   };
-  const owned = [];
-  for await (const turn of streamInSlices(cells, withOwner)) owned.push(turn);
+  const owned = await mapInSlices(cells, withOwner);
 
   const learned: queries.StoredArea[] = [];
-  for (const [port, own] of groupBy(owned.flat(), cell => cell.owner)) {
+  for (const [port, own] of groupBy(owned, cell => cell.owner)) {
     if (!port) continue;
     const polygons = mapPoints(outlineOf(own), ([x, y]) =>
       [lonNear(x * cellDegrees, port), y * cellDegrees].map(rounded),

@@ -38,7 +38,7 @@ test('ships on 180° and at the poles are in the world view', () => {
     { lat: -90, lon: -180 },
     { lat: 0, lon: 179.99999 },
   ];
-  const grid = PointGrid.from(ships, () => 0);
+  const grid = PointGrid.from(ships, ship => ships.indexOf(ship));
   const squares = squaresOf(coverOf(viewportSchema.parse({})));
   expect(squares.flatMap(square => grid.thin(square, 5)).sort()).toEqual([0, 1, 2]);
 });
